@@ -21,6 +21,6 @@ const radii = { card: 20, input: 14, button: 22, sheet: 28, bar: 24 };
 const fontSizes = { title: 28, heading: 20, body: 16, secondary: 13, caption: 12 };
 const fonts = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' };
 const icon = { size: 20, strokeWidth: 2.1 };
-const layout = { gutter: 16, touchTarget: 44, wideFrom: 900 };
+const layout = { gutter: 16, touchTarget: 44, wideFrom: 900, listPane: 400, contentWidth: 760 };
 
 module.exports = { colors, radii, fontSizes, fonts, icon, layout };

@@ -1,0 +1,21 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const domain = path.resolve(__dirname, '../domain');
+const ALIASES = { '@/': path.join(__dirname, 'src'), '#domain/': path.join(domain, 'src') };
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders.push(domain);
+config.resolver.resolveRequest = (context, name, platform) => {
+  const alias = Object.keys(ALIASES).find((prefix) => name.startsWith(prefix));
+  const target = alias ? path.join(ALIASES[alias], name.slice(alias.length)) : name;
+  return context.resolveRequest(context, target, platform);
+};
+
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  // As in a browser, so that a class measures the same on phones and on the web.
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
