@@ -1,0 +1,4 @@
+export default [
+  require.context('../locales', true, /^\.\/es\/.+\.json$/),
+  require.context('../../../../domain/locales', true, /^\.\/es\/.+\.json$/),
+];

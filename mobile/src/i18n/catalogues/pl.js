@@ -1,0 +1,4 @@
+export default [
+  require.context('../locales', true, /^\.\/pl\/.+\.json$/),
+  require.context('../../../../domain/locales', true, /^\.\/pl\/.+\.json$/),
+];
