@@ -1,0 +1,54 @@
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync } from 'node:fs';
+import { readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { listFiles } from './files.js';
+import { expo, MOBILE, ROOT, say, TO_STDERR } from './run.js';
+
+const DIST = join(MOBILE, 'dist');
+const STAMP = '.source-hash';
+const NOT_SOURCE = /^(node_modules|dist.*|android|ios|test|\.expo)$|\.test\.js$/;
+const COMPRESSIBLE = /\.(js|mjs|css|html|json|svg|ttf|ico)$/;
+const ENCODERS = {
+  br: promisify(zlib.brotliCompress),
+  gz: (bytes) => promisify(zlib.gzip)(bytes, { level: 9 }),
+};
+
+function hashSources() {
+  const hash = createHash('sha256');
+  const sources = [MOBILE, join(ROOT, 'domain')].flatMap((folder) => listFiles(folder, NOT_SOURCE));
+  for (const file of [...sources, join(ROOT, 'package-lock.json')]) {
+    hash.update(relative(ROOT, file)).update(readFileSync(file));
+  }
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  return hash.update(JSON.stringify(settings.sort())).digest('hex');
+}
+
+async function precompress(file) {
+  const bytes = await readFile(file);
+  await Promise.all(
+    Object.entries(ENCODERS).map(async ([suffix, encode]) =>
+      writeFile(`${file}.${suffix}`, await encode(bytes)),
+    ),
+  );
+}
+
+/** Builds the web app into mobile/dist, unless that was made from the same sources. */
+export async function ensureWebApp() {
+  const sourceHash = hashSources();
+  if (existsSync(join(DIST, STAMP)) && readFileSync(join(DIST, STAMP), 'utf8') === sourceHash) return;
+
+  say('Building the web app. This takes about a minute the first time.');
+  const staging = `${DIST}-new`;
+  await expo(['export', '--platform', 'web', '--output-dir', staging], TO_STDERR);
+  await Promise.all(
+    listFiles(staging, /^\./)
+      .filter((file) => COMPRESSIBLE.test(file))
+      .map(precompress),
+  );
+  await writeFile(join(staging, STAMP), sourceHash);
+  await rm(DIST, { recursive: true, force: true });
+  await rename(staging, DIST);
+}
