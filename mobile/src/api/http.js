@@ -1,0 +1,47 @@
+import axios from 'axios';
+import i18next from 'i18next';
+
+import { reportFailedRequest } from '@/platform/crashReports';
+
+import { unreachable, unwrap } from './errors';
+import { API_ROOT, routeOf, serverUrl } from './server';
+
+const TIMEOUT_MS = 20_000;
+const TRANSFER_TIMEOUT_MS = 10 * 60_000;
+
+// No path can lead a request, and its credentials, to another host.
+const http = axios.create({ allowAbsoluteUrls: false, validateStatus: null });
+
+/** A refused download arrives in the form that was asked for. */
+const readEnvelope = ({ data, config }) =>
+  config.responseType ? new Response(data).json().catch(() => null) : data;
+
+/** One request, without credentials. Resolves to the envelope's data, or to a download's body. */
+export async function send({ path, server = serverUrl(), headers, ...config }) {
+  const route = routeOf(path);
+  const isTransfer = config.responseType || config.data instanceof FormData || config.onUploadProgress;
+  const response = await http
+    .request({
+      baseURL: server + API_ROOT,
+      url: route,
+      timeout: isTransfer ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS,
+      headers: { 'Accept-Language': i18next.language, ...headers },
+      ...config,
+    })
+    .catch((error) => {
+      throw axios.isCancel(error) ? error : unreachable();
+    });
+
+  const { status } = response;
+  if (status < 300 && (config.responseType || status === 204)) return response.data;
+  const envelope = await readEnvelope(response);
+  if (status >= 500) {
+    reportFailedRequest({
+      method: config.method,
+      route: route.split('?')[0].replace(/[^/]*\d[^/]*/g, ':id'),
+      status,
+      code: envelope?.error?.code,
+    });
+  }
+  return unwrap(envelope, status);
+}

@@ -1,0 +1,78 @@
+import { storageOf } from '@/platform/storage';
+import { SESSION_HEADERS, withCredentialsLock } from '@/platform/vault';
+import { membershipsLoaded, signedIn, signedOut } from '@/redux/sessionSlice';
+import { currentUserId, store, storeRestored } from '@/redux/store';
+import { createEmitter } from '@/utils/emitter';
+
+import { closeCache, eraseCache, openCache } from './cache/persistence';
+import { apiFor, credentialHeaders } from './client';
+import { closeDrafts, countDrafts, openDrafts } from './drafts';
+import { send } from './http';
+import { cacheDropped, fetchMemberships } from './memberships';
+import { isUnsentWork } from './outbox';
+import { allEntries, loadEntries } from './outbox/entries';
+import { releaseSteps } from './outbox/stepTypes';
+import { dropTokens, keepTokens, refreshRefused, restoreTokens, revokeDroppedTokens } from './tokens';
+
+const FAREWELL_MS = 2000;
+
+/** Fires with the person's API just before they sign out, for a last call such as removing a push token. */
+export const signingOut = createEmitter();
+
+const openLocalData = (userId) => Promise.all([openCache(userId), openDrafts(userId), loadEntries(userId)]);
+
+/** Signs out and deletes what was read from the server. Unsent work stays, for that person's return. */
+export async function endSession(reason) {
+  const userId = currentUserId();
+  if (!userId) return;
+  const tokensDropped = dropTokens();
+  store.dispatch(signedOut(reason));
+  closeCache();
+  closeDrafts();
+  await Promise.allSettled([tokensDropped, eraseCache(userId), cacheDropped.emit({ userId })]);
+  revokeDroppedTokens();
+}
+
+refreshRefused.subscribe(endSession);
+
+/** Picks up where the app was closed. It asks the server nothing, so it works offline. */
+export async function restoreSession() {
+  await storeRestored;
+  const userId = currentUserId();
+  await ((await restoreTokens(userId)) ? openLocalData(userId) : endSession());
+}
+
+/** Makes a call that answers with a session, and becomes that person, in `orgId` if the reply names one. */
+export async function startSession(path, data) {
+  const { user, orgId, ...tokens } = await withCredentialsLock(async () => {
+    const session = await send({ method: 'post', path, data, headers: SESSION_HEADERS });
+    // The new sign-in has replaced the old one's cookie, so the old one's data goes too.
+    await endSession();
+    await keepTokens(session);
+    return session;
+  });
+  const headers = credentialHeaders(tokens.accessToken);
+  const [memberships] = await Promise.all([
+    fetchMemberships({ get: (route, config) => send({ path: route, headers, ...config }) }).catch(() => null),
+    openLocalData(user.id),
+  ]);
+  store.dispatch(signedIn({ user, activeOrgId: orgId ?? null }));
+  if (memberships) store.dispatch(membershipsLoaded(memberships));
+}
+
+/** How many queued items and drafts signing out would delete. */
+export const countUnsent = () => allEntries().filter(isUnsentWork).length + countDrafts();
+
+/** Leaves nothing of the person on the device. Ask first if `countUnsent()` is not zero. */
+export async function signOut() {
+  const userId = currentUserId();
+  let timer;
+  await Promise.race([
+    signingOut.emit(apiFor(null)).catch(() => {}),
+    new Promise((resolve) => (timer = setTimeout(resolve, FAREWELL_MS))),
+  ]);
+  clearTimeout(timer);
+  const unsent = allEntries();
+  await endSession();
+  await Promise.all([storageOf(userId).removeAll(), ...unsent.map(releaseSteps)]);
+}

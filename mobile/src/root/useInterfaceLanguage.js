@@ -1,0 +1,33 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { refreshEverything } from '@/api/cache/refresh';
+import { useMembership, useMemberships, useUser } from '@/hooks/useSession';
+import { deviceLanguages, setLanguage } from '@/i18n';
+import { reportError } from '@/platform/crashReports';
+
+/** Follows the person's language, else the organization's; before sign-in, the device's. True once loaded. */
+export function useInterfaceLanguage() {
+  const user = useUser();
+  const [anyMembership] = useMemberships();
+  const organizationLanguage = (useMembership() ?? anyMembership)?.defaultLanguage;
+  const ownLanguage = user?.language;
+  const [isLoaded, setLoaded] = useState(false);
+
+  useEffect(() => {
+    const preferences = [ownLanguage, organizationLanguage].filter(Boolean);
+    setLanguage(...(preferences.length ? preferences : deviceLanguages()))
+      .catch(reportError)
+      .then(() => setLoaded(true));
+  }, [ownLanguage, organizationLanguage]);
+
+  // The server picks each item's translation by the reader's language.
+  const previous = useRef(user);
+  useEffect(() => {
+    if (user && previous.current?.id === user.id && previous.current.language !== user.language) {
+      refreshEverything();
+    }
+    previous.current = user;
+  }, [user]);
+
+  return isLoaded;
+}
