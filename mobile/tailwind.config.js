@@ -12,7 +12,8 @@ module.exports = {
   corePlugins: { fontWeight: false },
   theme: {
     colors: { transparent: 'transparent', ...colors },
-    fontFamily: fonts,
+    // Phones take the first family. Browsers fall back on the rest for scripts that Inter lacks.
+    fontFamily: mapValues(fonts, (family) => [family, 'system-ui', 'sans-serif']),
     fontSize: mapValues(fontSizes, (size) => [px(size), px(Math.round(size * 1.35))]),
     screens: { wide: px(layout.wideFrom) },
     extend: {

@@ -1,4 +1,5 @@
 // Draws the app's icon and splash mark: `node mobile/assets/draw.mjs`.
+import { Buffer } from 'node:buffer';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 import tokens from '../src/theme/tokens.js';

@@ -67,7 +67,8 @@ export const formatName = (name) =>
 export const formatList = (names) => intl('ListFormat').format(names.map(formatName));
 
 /** A language's name in the interface's language: `pl` is "Polish" or "Polnisch". */
-export const languageName = (tag) => intl('DisplayNames', { type: 'language' }).of(tag);
+export const languageName = (tag) =>
+  intl('DisplayNames', { type: 'language' }).of(new Intl.Locale(tag).baseName);
 
 /** Every value that goes into a catalogue's sentence passes through here. */
 export function formatValue(value) {

@@ -1,0 +1,26 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+import { layout } from '@/theme/tokens';
+
+// The room at the end keeps the last row clear of a floating button.
+const PADDING = { paddingHorizontal: layout.gutter, paddingTop: 4, paddingBottom: 88 };
+const NOT_ANCHORED = { disabled: true };
+
+const Gap = () => <View className="h-3" />;
+const SmallGap = () => <View className="h-2" />;
+const keyOf = (item) => item.id ?? item.userId;
+
+/** A FlashList with the page's gutters. Rows are recycled, so they must not keep state of their own. */
+export function List({ dense, ...props }) {
+  return (
+    <FlashList
+      keyExtractor={keyOf}
+      ItemSeparatorComponent={dense ? SmallGap : Gap}
+      contentContainerStyle={PADDING}
+      keyboardShouldPersistTaps="handled"
+      // Anchored, a new first row would arrive above the visible part.
+      maintainVisibleContentPosition={NOT_ANCHORED}
+      {...props}
+    />
+  );
+}

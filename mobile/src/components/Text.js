@@ -1,0 +1,40 @@
+import { clsx } from 'clsx';
+import { Text as NativeText } from 'react-native';
+import { isRightToLeft } from '#domain/languages.js';
+import { TONES } from '@/theme/tones';
+
+const VARIANTS = {
+  title: { size: 'text-title', weight: 'bold', tone: 'ink', role: 'heading' },
+  heading: { size: 'text-heading', weight: 'bold', tone: 'ink', role: 'heading' },
+  strong: { size: 'text-body', weight: 'semibold', tone: 'ink' },
+  body: { size: 'text-body', weight: 'regular', tone: 'ink' },
+  secondary: { size: 'text-secondary', weight: 'regular', tone: 'muted' },
+  caption: { size: 'text-caption', weight: 'regular', tone: 'muted' },
+  label: { size: 'text-caption uppercase tracking-wider', weight: 'semibold', tone: 'muted' },
+};
+const WEIGHTS = { regular: 'font-regular', semibold: 'font-semibold', bold: 'font-bold' };
+
+// Phones mirror "left" by themselves. A browser would align each text by its own first letter.
+const ALIGN_START = 'text-left web:rtl:text-right';
+
+/** `language` marks content that is not in the interface's language, and gives it its own direction. */
+export function Text({ variant = 'body', tone, weight, language, className = '', style, ...props }) {
+  const look = VARIANTS[variant];
+  const aligned = language || /\btext-(center|left|right)\b/.test(className);
+  return (
+    <NativeText
+      role={look.role}
+      lang={language}
+      accessibilityLanguage={language}
+      style={language ? [{ writingDirection: isRightToLeft(language) ? 'rtl' : 'ltr' }, style] : style}
+      className={clsx(
+        look.size,
+        WEIGHTS[weight ?? look.weight],
+        TONES[tone ?? look.tone].text,
+        !aligned && ALIGN_START,
+        className,
+      )}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Field } from './Field';
+import { formField } from './formField';
+
+export const SwitchField = formField(function SwitchField({
+  label,
+  hint,
+  icon,
+  error,
+  value,
+  onChange,
+  disabled,
+  className,
+}) {
+  return (
+    <Field error={error} className={className}>
+      <View className="min-h-touch flex-row items-center gap-3">
+        {icon && <Icon icon={icon} tone="accent" />}
+        <View className="flex-1">
+          <Text>{label}</Text>
+          {hint ? <Text variant="secondary">{hint}</Text> : null}
+        </View>
+        <Switch
+          aria-label={label}
+          hitSlop={12}
+          value={Boolean(value)}
+          onValueChange={onChange}
+          disabled={disabled}
+        />
+      </View>
+    </Field>
+  );
+});

@@ -1,0 +1,61 @@
+import { clsx } from 'clsx';
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import { colors } from '@/theme/tokens';
+import { requireLabel } from '@/utils/requireLabel';
+import { Field, InputBox, splitFieldProps } from './Field';
+import { formField } from './formField';
+
+const KEYPADS = {
+  email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
+  url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
+  integer: { inputMode: 'numeric' },
+  decimal: { inputMode: 'decimal' },
+};
+
+/** Takes TextInput's props too. `kind` chooses the keypad; the value is always text. */
+export const TextField = formField(function TextField(props) {
+  const [
+    field,
+    { value, onChange, onBlur, onFocus, inputRef, icon, trailing, round, kind, inputClassName, ...input },
+  ] = splitFieldProps(props);
+  const [focused, setFocused] = useState(false);
+  requireLabel(field.label, 'TextField');
+  return (
+    <Field {...field}>
+      <InputBox
+        icon={icon}
+        trailing={trailing}
+        round={round}
+        invalid={Boolean(field.error)}
+        focused={focused}
+      >
+        <TextInput
+          ref={inputRef}
+          aria-label={field.label}
+          aria-invalid={Boolean(field.error)}
+          value={String(value ?? '')}
+          onChangeText={onChange}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.accent.DEFAULT}
+          keyboardAppearance="dark"
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          className={clsx(
+            'min-w-0 flex-1 py-3 font-regular text-[16px] text-ink web:outline-none web:rtl:text-right',
+            inputClassName ?? (input.multiline && 'min-h-28 web:[field-sizing:content]'),
+          )}
+          {...KEYPADS[kind]}
+          {...input}
+        />
+      </InputBox>
+    </Field>
+  );
+});
