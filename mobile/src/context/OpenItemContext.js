@@ -1,0 +1,6 @@
+import { createContext, useContext } from 'react';
+
+export const OpenItemContext = createContext(undefined);
+
+/** At a desk, the id of the item that is open beside the list. */
+export const useOpenItemId = () => useContext(OpenItemContext);

@@ -1,0 +1,1 @@
+export default [{ name: 'More', tab: 'More', load: () => import('@/screens/more/MoreScreen') }];
