@@ -31,6 +31,11 @@ yup.setLocale({
   },
 });
 
+// For a PATCH: the key may be left out, but not emptied.
+yup.addMethod(yup.string, 'notBlank', function notBlank() {
+  return this.min(1, REQUIRED);
+});
+
 // Schemas take yup from here, so that the messages above are set before any is built.
 export { yup };
 
