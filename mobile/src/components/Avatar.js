@@ -24,7 +24,8 @@ const initialsOf = (name) =>
     .toUpperCase();
 
 function Photo({ url }) {
-  const headers = useAuthHeaders();
+  const headers = useAuthHeaders(url);
+  if (!headers) return null;
   const source = { uri: absoluteUrl(url), headers };
   return <Image source={source} recyclingKey={url} alt="" style={StyleSheet.absoluteFill} />;
 }

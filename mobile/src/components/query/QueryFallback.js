@@ -5,7 +5,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { EmptyState } from '../EmptyState';
 import { ShimmerCards } from './Shimmer';
 
-const isRefused = (query) => [403, 404].includes(query.error?.status);
+const isRefused = (query) => Boolean(query.error?.isGone);
 
 /** A saved copy outlasts a failure to reach the server, but not the server's refusal. */
 export const hasContent = (query) => query.data !== undefined && !isRefused(query);
