@@ -36,7 +36,10 @@ export const refreshSchema = yup.object({ refreshToken: text(200) });
 export const acceptInviteSchema = linkSchema.shape({ displayName: name(), password: typedPassword() });
 
 export const changePasswordSchema = yup.object({ currentPassword: typedPassword(), password: newPassword() });
-export const profileSchema = yup.object({ displayName: name().notBlank(), language: languageTag().nullable() });
+export const profileSchema = yup.object({
+  displayName: name().notBlank(),
+  language: languageTag().nullable(),
+});
 
 export const newOrganizationSchema = organization.shape({ adminEmail: email().required() });
 

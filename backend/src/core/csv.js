@@ -1,0 +1,30 @@
+import { pipeline } from 'node:stream';
+import { stringify } from 'csv-stringify';
+import { Download } from './download.js';
+
+/**
+ * Streams `rows` (arrays, from any iterable) as a file that the reader's spreadsheet opens by double click:
+ * where the language writes a decimal comma, spreadsheets expect semicolons between cells.
+ */
+export function csvDownload({ name, language, header, rows }) {
+  const decimalComma = (0.5).toLocaleString(language).includes(',');
+  const csv = stringify({
+    bom: true,
+    header: true,
+    columns: header,
+    delimiter: decimalComma ? ';' : ',',
+    record_delimiter: 'windows',
+    quoted_match: /[\r\n]/,
+    escape_formulas: true,
+    cast: {
+      date: (time) => time.toISOString(),
+      number: (value) => ({
+        value: String(value).replace('.', decimalComma ? ',' : '.'),
+        escape_formulas: false,
+      }),
+    },
+  });
+  // A failure destroys `csv`, which is how the reply learns of it.
+  const body = pipeline(rows, csv, () => {});
+  return new Download({ name: `${name}.csv`, mime: 'text/csv; charset=utf-8', body });
+}

@@ -1,0 +1,57 @@
+import PgBoss from 'pg-boss';
+
+const RETRIES = { retryLimit: 12, retryDelay: 2, retryBackoff: true };
+
+/** Opens the queue, with `definitions` of `{ name, run(runtime, data), cron?, options? }`. */
+export async function openJobs({ pool, definitions, log }) {
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => pool.query(text, values) },
+    archiveCompletedAfterSeconds: 3600,
+    deleteAfterDays: 1,
+  });
+  boss.on('error', (err) => log.error({ err }, 'job queue failed'));
+  await boss.start();
+
+  const known = new Set((await boss.getQueues()).map((queue) => queue.name));
+  for (const { name, cron, options } of definitions) {
+    await boss[known.has(name) ? 'updateQueue' : 'createQueue'](name, { ...RETRIES, ...options });
+    if (cron) await boss.schedule(name, cron);
+  }
+
+  const workers = new Map();
+  const wake = (name) => workers.has(name) && boss.notifyWorker(workers.get(name));
+
+  async function perform(runtime, { name, run }, job) {
+    try {
+      await run(runtime, job.data);
+    } catch (err) {
+      log.error({ err, job: name }, 'job failed');
+      // pg-boss stores what is thrown, and the original may quote an address.
+      throw new Error(err.code ?? err.name);
+    } finally {
+      // Without this, pg-boss would wait out its polling interval before each next job.
+      wake(name);
+    }
+  }
+
+  return {
+    wake,
+
+    /** Adds jobs (`{ data, startAfter? }`) through `connection`, so that they commit with its transaction. */
+    add(connection, name, jobs) {
+      if (!definitions.some((job) => job.name === name)) throw new TypeError(`No job is called ${name}`);
+      const db = { executeSql: (text, values) => connection.query(text, values) };
+      const named = jobs.map((job) => ({ ...job, name }));
+      return boss.insert(named, { db });
+    },
+
+    async startWorkers(runtime) {
+      for (const definition of definitions) {
+        const handler = ([job]) => perform(runtime, definition, job);
+        workers.set(definition.name, await boss.work(definition.name, handler));
+      }
+    },
+
+    stop: () => boss.stop({ close: false, timeout: 10_000 }),
+  };
+}
