@@ -1,0 +1,35 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { newId } from '#core/ids.js';
+
+/** Sends plain-text mail through SMTP. Without a mail server it writes to the outbox, and prints the mail's link. */
+export function createMail({ smtpUrl, mailFrom, publicUrl, dataDir }) {
+  const from = mailFrom ?? {
+    name: 'Crewline',
+    address: `crewline@${new URL(publicUrl ?? 'http://localhost').hostname}`,
+  };
+  const outbox = join(dataDir, 'outbox');
+  let transport;
+
+  async function connect() {
+    const { createTransport } = await import('nodemailer');
+    return (transport ??= createTransport(smtpUrl ?? { streamTransport: true, buffer: true }));
+  }
+
+  return {
+    connect,
+
+    async send({ to, subject, text, link }) {
+      // As an object, the address is never read as a list of several.
+      const { message } = await (
+        await connect()
+      ).sendMail({ from, to: { name: '', address: to }, subject, text });
+      if (smtpUrl) return;
+      await mkdir(outbox, { recursive: true, mode: 0o700 });
+      await writeFile(join(outbox, `${newId()}.eml`), message, { mode: 0o600 });
+      if (link) console.log(`Mail to ${to} is in the outbox: ${link}`);
+    },
+
+    close: () => transport?.close(),
+  };
+}

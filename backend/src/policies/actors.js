@@ -1,0 +1,41 @@
+import { isAdmin, isManager, isPartner, isStaff } from '#domain/roles.js';
+import { forbidden } from '#core/errors.js';
+
+/** The principal that stands for an organization's admins. */
+export const ADMINS = '00000000-0000-0000-0000-000000000001';
+
+/**
+ * A person acting in one organization. `groupIds` are the groups they were put in, `reachIds` adds the groups
+ * above those, and `principals` are all the ids by which an audience can name them.
+ */
+export function toActor(membership) {
+  const { userId, orgId, role, groupIds, reachIds, accessEndsAt, language } = membership;
+  const { orgName, defaultLanguage, timeZone, readTracking, membersPostToAll } = membership;
+  return {
+    userId,
+    orgId,
+    role,
+    groupIds,
+    reachIds,
+    accessEndsAt,
+    language: language ?? defaultLanguage,
+    principals: [
+      userId,
+      ...reachIds,
+      ...(isPartner(role) ? [] : [orgId]),
+      ...(isAdmin(role) ? [ADMINS] : []),
+    ],
+    organization: { name: orgName, defaultLanguage, timeZone, readTracking, membersPostToAll },
+  };
+}
+
+/** The values of a route's `access` that need a membership, and the roles that each lets in. */
+export const MEMBER_ACCESS = { member: () => true, staff: isStaff, manager: isManager, admin: isAdmin };
+
+export function requireAccess(actor, access) {
+  if (!MEMBER_ACCESS[access](actor.role)) throw forbidden();
+}
+
+export function requireOperator(user) {
+  if (!user.isOperator) throw forbidden();
+}

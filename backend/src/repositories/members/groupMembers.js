@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import { anyOf, rowsOf } from '../shared/sql.js';
+
+/** Puts each of `placements` (`{ userId, groupIds }`) in exactly those groups, and in the groups above them. */
+export async function placeInGroups({ db, orgId }, placements) {
+  const pairs = placements.flatMap(({ userId, groupIds }) => groupIds.map((groupId) => [userId, groupId]));
+  const userIds = placements.map(({ userId }) => userId);
+  await sql`delete from group_members where org_id = ${orgId} and user_id = ${anyOf(userIds)}`.execute(db);
+  await sql`insert into group_members (org_id, group_id, user_id, direct)
+    select ${orgId}, above, placed.user_id, bool_or(above = g.id)
+    from unnest(${pairs.map(([userId]) => userId)}::uuid[], ${pairs.map(([, groupId]) => groupId)}::uuid[])
+        as placed (user_id, group_id)
+      join groups g on g.id = placed.group_id and g.org_id = ${orgId}, unnest(g.path) above
+    group by above, placed.user_id`.execute(db);
+}
+
+/** The placements of everyone in a group or below it. */
+export const listPlacementsWithin = ({ db, orgId }, groupId) =>
+  rowsOf(
+    db,
+    sql`select own.user_id, array_agg(own.group_id) as group_ids
+        from group_members inside join group_members own using (org_id, user_id)
+        where inside.org_id = ${orgId} and inside.group_id = ${groupId} and own.direct
+        group by own.user_id`,
+  );

@@ -1,0 +1,18 @@
+import { sql } from 'kysely';
+import { searchWords } from '#domain/text.js';
+
+/** pg would send a JavaScript array as a PostgreSQL one, so JSON goes as text. */
+export const json = (value) => sql`${JSON.stringify(value)}::jsonb`;
+
+/** One parameter however many ids there are, so that the statement stays the same. */
+export const anyOf = (ids) => sql`any(${ids}::uuid[])`;
+
+/** Whether a column of folded text holds every word of the query. */
+export const holdsWords = (column, query) =>
+  sql`${column} like all(${searchWords(query).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)}::text[])`;
+
+/** A condition that applies only when `value` is given. */
+export const andIf = (value, condition) => (value ? sql`and ${condition(value)}` : sql``);
+
+export const rowsOf = async (db, query) => (await query.execute(db)).rows;
+export const firstOf = async (db, query) => (await rowsOf(db, query))[0];

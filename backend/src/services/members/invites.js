@@ -1,0 +1,43 @@
+import { found, Refusal } from '#core/errors.js';
+import { newId } from '#core/ids.js';
+import { deleteInvite, touchInvite, upsertInvite } from '#repositories/members/invites.js';
+import { findInvitee, findMemberByEmail } from '#repositories/members/memberships.js';
+import { countAttempt } from '../shared/attempts.js';
+import { audit } from '../shared/audit.js';
+import { createOnce } from '../shared/createOnce.js';
+import { announceMemberChange, presentMember } from './members.js';
+import { checkGroupsFor } from './roster.js';
+
+const MAILS_PER_INVITE = 10;
+
+async function mailInvite(ctx, inviteId) {
+  await countAttempt(ctx, { [`invite:${inviteId}`]: MAILS_PER_INVITE });
+  await ctx.enqueue('mail-invite', { inviteId });
+  announceMemberChange(ctx, inviteId);
+}
+
+/** Stores and mails an invite. Whether the address has an account is not even looked up. */
+export async function issueInvite(ctx, offer) {
+  const { id } = await upsertInvite(ctx, { ...offer, id: newId() });
+  await mailInvite(ctx, id);
+  await audit(ctx, 'invite.sent', id, { role: offer.role, groupIds: offer.groupIds });
+}
+
+export async function invite(ctx, { clientId, ...offer }) {
+  if (await findMemberByEmail(ctx, offer.email)) throw new Refusal('ALREADY_MEMBER');
+  await checkGroupsFor(ctx, offer.role, offer.groupIds);
+  await createOnce(ctx, 'invite', clientId, () => issueInvite(ctx, offer));
+  return presentMember(found(await findInvitee(ctx, offer.email)));
+}
+
+export async function resendInvite(ctx, id) {
+  found(await touchInvite(ctx, id));
+  await mailInvite(ctx, id);
+  await audit(ctx, 'invite.resent', id);
+}
+
+export async function revokeInvite(ctx, id) {
+  found(await deleteInvite(ctx, id));
+  await audit(ctx, 'invite.revoked', id);
+  announceMemberChange(ctx, id);
+}

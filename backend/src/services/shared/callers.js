@@ -1,0 +1,55 @@
+import { ID_PATTERN } from '#domain/schemas/common.js';
+import { Refusal } from '#core/errors.js';
+import { requireAccess, requireOperator, toActor } from '#policies/actors.js';
+import { findSessionUser } from '#repositories/accounts/sessions.js';
+import {
+  findActiveMembership,
+  findSessionMembership,
+  listActiveMemberships,
+} from '#repositories/members/actors.js';
+import { acrossOrganizations, inOrganization } from './context.js';
+
+// A caller is `{ identity, orgId, languages }`: who a request or socket event comes from.
+// The languages of the person and the organization go to its front, so that a refusal is worded for them.
+
+function asUser(runtime, caller, access, work, options) {
+  const authorized = async (ctx) => {
+    const user = await findSessionUser(ctx.db, caller.identity.sessionId);
+    if (!user) throw new Refusal('NOT_SIGNED_IN');
+    caller.languages = [user.language, ...caller.languages];
+    if (access === 'operator') requireOperator(user);
+    return work({ ...ctx, user, sessionId: caller.identity.sessionId });
+  };
+  return acrossOrganizations(runtime, authorized, options);
+}
+
+function asMember(runtime, caller, access, work, options) {
+  if (!ID_PATTERN.test(caller.orgId)) throw new Refusal('NO_ACTIVE_MEMBERSHIP');
+  const authorized = async (ctx) => {
+    const membership = await findSessionMembership(ctx, caller.identity);
+    if (!membership) throw new Refusal('NOT_SIGNED_IN');
+    if (!membership.role) throw new Refusal('NO_ACTIVE_MEMBERSHIP');
+    const actor = toActor(membership);
+    caller.languages = [actor.language, actor.organization.defaultLanguage];
+    requireAccess(actor, access);
+    return work({ ...ctx, actor });
+  };
+  return inOrganization(runtime, caller.orgId, authorized, options);
+}
+
+/** Runs `work` in a transaction, once the caller's sign-in, membership and role have been checked in it. */
+export async function asCaller(runtime, caller, access, work, options) {
+  if (access === 'public') return acrossOrganizations(runtime, work, options);
+  const authorize = access === 'user' || access === 'operator' ? asUser : asMember;
+  return authorize(runtime, caller, access, work, options);
+}
+
+/** The actor that a person would be in the context's organization, or null without access. */
+export async function loadActor(ctx, userId) {
+  const membership = await findActiveMembership(ctx, userId);
+  return membership ? toActor(membership) : null;
+}
+
+/** One actor for each organization that a person has access to. Needs a context across organizations. */
+export const loadActors = async (ctx, userId, page) =>
+  (await listActiveMemberships(ctx, userId, page)).map(toActor);
