@@ -1,0 +1,89 @@
+import contentDisposition from 'content-disposition';
+import { ID_PATTERN } from '#domain/schemas/common.js';
+import { Download } from '#core/download.js';
+import { successEnvelope } from '#core/envelope.js';
+import { notFound } from '#core/errors.js';
+import { collectFolder } from '#core/modules.js';
+import { validate } from '#core/validate.js';
+import { asCaller } from '#services/shared/callers.js';
+
+export const API_PREFIX = '/api/v1';
+
+/**
+ * Every file in endpoints/ exports an array of these:
+ * - `route`, such as 'POST /tasks/:id/done', and `summary`. Parameters named `id` or `…Id` must be ids.
+ * - `access`: public, user, operator (across organizations), or member, staff, manager, admin (inside one).
+ * - `query`, `body`, `returns`: yup schemas. `accepts` and `produces` name media types other than JSON.
+ * - `run(ctx, { params, query, body, device, request, reply })`, in one transaction, read-only for a GET unless
+ *   `readOnly` says otherwise. With `transaction: false`, for slow work, `ctx` has `transact(work)` in place of `db`.
+ */
+export async function loadRoutes() {
+  return (await collectFolder(new URL('endpoints/', import.meta.url))).map((definition) => {
+    const [method, path] = definition.route.split(' ');
+    return { method, path, readOnly: method === 'GET', transaction: true, ...definition };
+  });
+}
+
+function readCall(route, request, reply) {
+  for (const [name, value] of Object.entries(request.params)) {
+    if (/^id$|Id$/.test(name) && !ID_PATTERN.test(value)) throw notFound();
+  }
+  return {
+    params: request.params,
+    query: route.query && validate(route.query, { ...request.query }),
+    body: route.body && validate(route.body, request.body),
+    device: { ip: request.ip, userAgent: (request.headers['user-agent'] ?? '').slice(0, 300) },
+    request,
+    reply,
+  };
+}
+
+async function runRoute(runtime, route, request, reply) {
+  const transact = (work, options) => asCaller(runtime, request.caller, route.access, work, options);
+  if (route.transaction) {
+    return transact((ctx) => route.run(ctx, readCall(route, request, reply)), { readOnly: route.readOnly });
+  }
+  const who = ({ orgId, actor, user }) => ({ orgId, actor, user });
+  const caller = route.access === 'public' ? {} : await transact(who, { readOnly: true });
+  return route.run({ ...caller, runtime, transact }, readCall(route, request, reply));
+}
+
+function sendDownload(reply, { name, mime, body, sizeBytes, inline }) {
+  reply.headers({
+    'content-type': mime,
+    'content-disposition': contentDisposition(name, { type: inline ? 'inline' : 'attachment' }),
+    // Whatever the file holds, a browser that opens it runs none of it.
+    'content-security-policy': "default-src 'none'; sandbox",
+    ...(sizeBytes !== undefined && { 'content-length': sizeBytes }),
+  });
+  return reply.send(body);
+}
+
+/** Runs before the body is read, so that a stranger cannot make the server parse anything. */
+async function identifyCaller(runtime, route, request) {
+  if (route.access === 'public') return runtime.limitAddress(request.ip);
+  const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  request.caller.identity = await runtime.accessTokens.identify(token);
+  await runtime.limitUser(request.caller.identity.userId);
+}
+
+export function registerRoutes(app, runtime, routes, { onReply }) {
+  for (const route of routes) {
+    app.route({
+      method: route.method,
+      url: API_PREFIX + route.path,
+      exposeHeadRoute: false,
+      bodyLimit: route.bodyLimit,
+      async onRequest(request, reply) {
+        reply.header('cache-control', 'no-store');
+        await identifyCaller(runtime, route, request);
+      },
+      async handler(request, reply) {
+        const result = await runRoute(runtime, route, request, reply);
+        if (result instanceof Download) return sendDownload(reply, result);
+        onReply?.(route, result);
+        return successEnvelope(result);
+      },
+    });
+  }
+}

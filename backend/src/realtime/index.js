@@ -1,0 +1,84 @@
+import { Server } from 'socket.io';
+import { text } from '#domain/schemas/common.js';
+import { yup } from '#domain/validation.js';
+import { asRefusal, refusalEnvelope, successEnvelope } from '#core/envelope.js';
+import { notFound, Refusal } from '#core/errors.js';
+import { collectFolder } from '#core/modules.js';
+import { validate } from '#core/validate.js';
+import { asCaller } from '#services/shared/callers.js';
+import { createRoomKeeper } from './access.js';
+
+const MAX_EVENT_BYTES = 256 * 1024;
+const renewalSchema = yup.object({ token: text(2000).required() });
+
+/**
+ * Serves socket.io on the HTTP server. Every file in events/ exports an array of
+ * `{ event, access, body, readOnly, run(ctx, body, socket) }`, which are checked and run like routes. The client's
+ * callback gets the same envelope as an HTTP reply; a refusal without a callback is emitted as `refusal`.
+ */
+export async function startRealtime(runtime, httpServer) {
+  const events = await collectFolder(new URL('events/', import.meta.url));
+  const io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: MAX_EVENT_BYTES });
+  const keeper = createRoomKeeper(runtime, io);
+  const definitions = new Map(events.map((definition) => [definition.event, definition]));
+  const refuse = (error, where, languages) =>
+    refusalEnvelope(asRefusal(error, runtime.log, where), languages);
+
+  async function renew(socket, payload) {
+    const identity = await runtime.accessTokens.identify(validate(renewalSchema, payload).token);
+    if (identity.userId !== socket.data.caller.identity.userId) throw new Refusal('NOT_SIGNED_IN');
+    await keeper.renew(socket, identity);
+  }
+
+  async function handle(socket, caller, event, payload) {
+    await runtime.limitUser(caller.identity.userId);
+    if (event === 'auth:renew') return renew(socket, payload);
+    if (!definitions.has(event)) throw notFound();
+    const { access, body, readOnly, run } = definitions.get(event);
+    return asCaller(runtime, caller, access, (ctx) => run(ctx, validate(body, payload), socket), {
+      readOnly,
+    });
+  }
+
+  io.use(async (socket, next) => {
+    const { token, orgId } = socket.handshake.auth;
+    const caller = { orgId, languages: [] };
+    try {
+      caller.identity = await runtime.accessTokens.identify(token);
+      await runtime.limitUser(caller.identity.userId);
+      await keeper.admit(socket, caller);
+      next();
+    } catch (error) {
+      const { message, error: data } = refuse(error, 'socket connection', caller.languages);
+      next(Object.assign(new Error(message), { data }));
+    }
+  });
+
+  io.on('connection', (socket) => {
+    keeper.welcome(socket);
+    // A socket's events take turns, so that messages are stored in the order in which they were sent.
+    let turn = Promise.resolve();
+    socket.onAny((event, ...args) => {
+      const reply = typeof args.at(-1) === 'function' ? args.pop() : null;
+      turn = turn.then(async () => {
+        const caller = { ...socket.data.caller, languages: [] };
+        try {
+          const result = await handle(socket, caller, event, args[0]);
+          reply?.(successEnvelope(result));
+        } catch (error) {
+          const envelope = refuse(error, 'socket event', caller.languages);
+          if (reply) reply(envelope);
+          else socket.emit('refusal', envelope);
+        }
+      });
+    });
+  });
+
+  return {
+    io,
+    emit: ({ to, except }, event, payload) => io.to(to).except(except).emit(event, payload),
+    refreshAccess: keeper.reviewUsers,
+    // Closing transports, not sockets, has clients reconnect when the server is back.
+    close: () => io.engine.close(),
+  };
+}

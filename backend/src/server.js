@@ -1,0 +1,73 @@
+import { createMail } from '#adapters/mail.js';
+import { createAccessTokens } from '#core/accessTokens.js';
+import { lockDataDir } from '#core/dataDir.js';
+import { openDatabase } from '#core/database/index.js';
+import { prepareRestrictedRole } from '#core/database/restrictedRole.js';
+import { openJobs } from '#core/jobs.js';
+import { createLogger } from '#core/logging.js';
+import { collectFolder } from '#core/modules.js';
+import { createRateLimit } from '#core/rateLimit.js';
+import { issueSetupLink } from '#services/accounts/organizations.js';
+import { loadHooks } from '#services/shared/hooks.js';
+import { installationSecret } from '#services/shared/installationSecret.js';
+import { createApp } from './api/app.js';
+import { startRealtime } from './realtime/index.js';
+
+// A whole store or hospital signs in from one address.
+const USERS_PER_ADDRESS = 10;
+
+/** Opens the parts that services reach through `ctx.runtime`, adding to `closers` what must be closed again. */
+async function openRuntime(config, options, closers) {
+  const log = options.log ?? createLogger(config);
+  const runtime = {
+    config,
+    log,
+    now: options.now ?? (() => new Date()),
+    hooks: await loadHooks(),
+    mail: createMail(config),
+    limitUser: createRateLimit(config.rateLimitPerMinute),
+    limitAddress: createRateLimit(config.rateLimitPerMinute * USERS_PER_ADDRESS),
+  };
+  closers.push(await lockDataDir(config.dataDir), runtime.mail.close);
+
+  runtime.database = await openDatabase(config, { ...options, log });
+  closers.push(runtime.database.close);
+  const { pool, needsRestrictedRole } = runtime.database;
+
+  const definitions = await collectFolder(new URL('workers/jobs/', import.meta.url));
+  runtime.jobs = await openJobs({ pool, definitions, log });
+  closers.push(runtime.jobs.stop);
+
+  if (needsRestrictedRole) await prepareRestrictedRole(pool);
+  runtime.accessTokens = await createAccessTokens(await installationSecret(runtime, 'access-tokens'));
+  return runtime;
+}
+
+function localUrl(host, port) {
+  const reachable = { '0.0.0.0': '127.0.0.1', '::': '::1' }[host] ?? host;
+  return `http://${reachable.includes(':') ? `[${reachable}]` : reachable}:${port}`;
+}
+
+/** `options` are for tests: `inMemory`, `now`, `log`, `onStatement`, `onReply` and `extendApp`. */
+export async function startServer(config, options = {}) {
+  const closers = [];
+  async function close() {
+    while (closers.length) await closers.pop()();
+  }
+
+  try {
+    const runtime = await openRuntime(config, options, closers);
+    const app = await createApp(runtime, options);
+    runtime.sockets = await startRealtime(runtime, app.server);
+    closers.push(() => Promise.all([app.close(), runtime.sockets.close()]));
+
+    await app.listen({ host: config.host, port: config.port });
+    const url = localUrl(config.host, app.server.address().port);
+    runtime.publicUrl = config.publicUrl ?? url;
+    await runtime.jobs.startWorkers(runtime);
+    return { url, setupLink: await issueSetupLink(runtime), runtime, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
