@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { join, relative } from 'node:path';
+import { join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { listFiles } from './files.js';
@@ -35,6 +35,20 @@ async function precompress(file) {
   );
 }
 
+/** Tells the service worker which files to keep for a start without network. */
+async function listFilesInServiceWorker(folder) {
+  const worker = join(folder, 'service-worker.js');
+  if (!existsSync(worker)) return;
+  const paths = ['_expo', 'assets']
+    .flatMap((part) => listFiles(join(folder, part), /^\./))
+    .map((file) => `/${relative(folder, file).replaceAll(sep, '/')}`);
+  const source = await readFile(worker, 'utf8');
+  await writeFile(
+    worker,
+    source.replaceAll('self.APP_FILES', () => JSON.stringify(paths)),
+  );
+}
+
 /** Builds the web app into mobile/dist, unless that was made from the same sources. */
 export async function ensureWebApp() {
   const sourceHash = hashSources();
@@ -43,6 +57,7 @@ export async function ensureWebApp() {
   say('Building the web app. This takes about a minute the first time.');
   const staging = `${DIST}-new`;
   await expo(['export', '--platform', 'web', '--output-dir', staging], TO_STDERR);
+  await listFilesInServiceWorker(staging);
   await Promise.all(
     listFiles(staging, /^\./)
       .filter((file) => COMPRESSIBLE.test(file))

@@ -1,10 +1,15 @@
 import { chmod, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import lockfile from 'proper-lockfile';
+import { OperatorError } from './operatorError.js';
 
 // The lock of a killed server goes stale after 10 seconds, so waiting a little longer tells it from a live one.
 const STALE_MS = 10_000;
 const RETRIES = { retries: 26, factor: 1, minTimeout: 500, maxTimeout: 500 };
+
+const lockIn = (path) => ({ lockfilePath: join(path, 'server.lock'), stale: STALE_MS, realpath: false });
+
+export const isDataDirInUse = (path) => lockfile.check(path, lockIn(path));
 
 export async function createPrivateDir(path) {
   await mkdir(path, { recursive: true, mode: 0o700 });
@@ -15,17 +20,12 @@ export async function createPrivateDir(path) {
 export async function lockDataDir(path) {
   await createPrivateDir(path);
   try {
-    return await lockfile.lock(path, {
-      lockfilePath: join(path, 'server.lock'),
-      stale: STALE_MS,
-      update: 2000,
-      retries: RETRIES,
-    });
+    return await lockfile.lock(path, { ...lockIn(path), update: 2000, retries: RETRIES });
   } catch (error) {
     if (error.code !== 'ELOCKED') throw error;
-    throw Object.assign(
-      new Error(`Another Crewline server is using ${path}. Stop it, or give this one its own DATA_DIR.`),
-      { code: 'DATA_DIR_IN_USE' },
+    throw new OperatorError(
+      'DATA_DIR_IN_USE',
+      `Another Crewline server is using ${path}. Stop it, or give this one its own DATA_DIR.`,
     );
   }
 }
