@@ -21,8 +21,12 @@ export async function startRealtime(runtime, httpServer) {
   const io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: MAX_EVENT_BYTES });
   const keeper = createRoomKeeper(runtime, io);
   const definitions = new Map(events.map((definition) => [definition.event, definition]));
-  const refuse = (error, where, languages) =>
-    refusalEnvelope(asRefusal(error, runtime.log, where), languages);
+
+  /** There is no HTTP status here, so the envelope carries one for clients to tell what is worth a retry. */
+  function refuse(error, where, languages) {
+    const refusal = asRefusal(error, runtime.log, where);
+    return { ...refusalEnvelope(refusal, languages), status: refusal.status };
+  }
 
   async function renew(socket, payload) {
     const identity = await runtime.accessTokens.identify(validate(renewalSchema, payload).token);
@@ -49,8 +53,8 @@ export async function startRealtime(runtime, httpServer) {
       await keeper.admit(socket, caller);
       next();
     } catch (error) {
-      const { message, error: data } = refuse(error, 'socket connection', caller.languages);
-      next(Object.assign(new Error(message), { data }));
+      const { message, status, error: why } = refuse(error, 'socket connection', caller.languages);
+      next(Object.assign(new Error(message), { data: { ...why, status } }));
     }
   });
 

@@ -12,7 +12,12 @@ export const user = record({
   createdAt: time,
 });
 
-export const session = record({ accessToken: string, refreshToken: string.optional(), user });
+export const session = record({
+  accessToken: string,
+  refreshToken: string.optional(),
+  user,
+  orgId: uuid.optional(),
+});
 
 const settings = {
   defaultLanguage: string,

@@ -70,6 +70,6 @@ export async function acceptInvite(caller, input, device) {
       await audit(inside, 'invite.accepted', invite.id, { role: offer.role });
       announceMemberChange(inside, user.id);
     });
-    return startSession(ctx, user, device);
+    return { ...(await startSession(ctx, user, device)), orgId: invite.orgId };
   });
 }

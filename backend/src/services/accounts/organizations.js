@@ -41,10 +41,10 @@ export async function setUp({ transact }, { token, email, password, displayName,
     await spendLink(ctx, 'setup', token);
     if (await isSetUp(ctx.db)) throw new Refusal('LINK_INVALID');
     const user = await createUser(ctx, { email, displayName, passwordHash, isOperator: true });
-    await foundOrganization({ ...ctx, user }, organization, (inside) =>
+    const { id } = await foundOrganization({ ...ctx, user }, organization, (inside) =>
       admit(inside, user, { role: 'admin', groupIds: [] }),
     );
-    return startSession(ctx, user, device);
+    return { ...(await startSession(ctx, user, device)), orgId: id };
   });
 }
 
