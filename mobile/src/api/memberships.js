@@ -4,7 +4,6 @@ import { createEmitter } from '@/utils/emitter';
 
 import { saveCache } from './cache/persistence';
 import { queryClient } from './cache/queryClient';
-import { refreshNow } from './cache/refresh';
 import { recordQuery } from './resource';
 import { refreshTokens } from './tokens';
 
@@ -24,12 +23,17 @@ export async function fetchMemberships(api) {
   return memberships;
 }
 
-/** Forgets what was read in an organization. What is on screen loads again, under the new access. */
-export async function dropOrganizationCache(orgId) {
+/** Forgets what was read in an organization, apart from what is on screen. */
+export async function dropHiddenData(orgId) {
   const userId = currentUserId();
   queryClient.removeQueries({ queryKey: [userId, orgId], predicate: (query) => !query.getObserversCount() });
-  queryClient.resetQueries({ queryKey: [userId, orgId] });
   await Promise.all([saveCache(), cacheDropped.emit({ userId, orgId })]);
+}
+
+/** What is on screen goes too, and loads again under the new access. */
+function dropOrganizationCache(orgId) {
+  queryClient.resetQueries({ queryKey: [currentUserId(), orgId] });
+  return dropHiddenData(orgId);
 }
 
 async function syncMemberships(api) {
@@ -50,5 +54,3 @@ async function syncMemberships(api) {
 /** Keeps the store's memberships and their unread counts fresh. The data itself lives in the store. */
 export const membershipsQuery = (userId) =>
   recordQuery(userId, null, { kind: 'membership', path: '/me/memberships', request: syncMemberships });
-
-export const refreshMemberships = () => refreshNow([{ kind: 'membership' }]);

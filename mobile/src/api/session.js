@@ -43,22 +43,19 @@ export async function restoreSession() {
 }
 
 /** Makes a call that answers with a session, and becomes that person, in `orgId` if the reply names one. */
-export async function startSession(path, data) {
-  const { user, orgId, ...tokens } = await withCredentialsLock(async () => {
+export const startSession = (path, data) =>
+  withCredentialsLock(async () => {
     const session = await send({ method: 'post', path, data, headers: SESSION_HEADERS });
-    // The new sign-in has replaced the old one's cookie, so the old one's data goes too.
+    const headers = credentialHeaders(session.accessToken);
+    const get = (route, config) => send({ path: route, headers, ...config });
+    // With the memberships at hand, the next screen is the right one. Without, they are asked for again.
+    const memberships = await fetchMemberships({ get }).catch(() => null);
     await endSession();
+    await openLocalData(session.user.id);
     await keepTokens(session);
-    return session;
+    store.dispatch(signedIn({ user: session.user, activeOrgId: session.orgId ?? null }));
+    if (memberships) store.dispatch(membershipsLoaded(memberships));
   });
-  const headers = credentialHeaders(tokens.accessToken);
-  const [memberships] = await Promise.all([
-    fetchMemberships({ get: (route, config) => send({ path: route, headers, ...config }) }).catch(() => null),
-    openLocalData(user.id),
-  ]);
-  store.dispatch(signedIn({ user, activeOrgId: orgId ?? null }));
-  if (memberships) store.dispatch(membershipsLoaded(memberships));
-}
 
 /** How many queued items and drafts signing out would delete. */
 export const countUnsent = () => allEntries().filter(isUnsentWork).length + countDrafts();

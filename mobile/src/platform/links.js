@@ -16,3 +16,5 @@ export const startingUrl = () => (isLaunchUrlSpent ? null : launchUrl());
 export function forgetAddress() {
   isLaunchUrlSpent = true;
 }
+
+export const handOverToApp = null;

@@ -8,14 +8,14 @@ const FILL = { flex: 1 };
  * A page clear of the system's bars and the keyboard, with a pinned `header` and `footer`. With `scroll` its
  * children get gutters and gaps; without, they fill the page, as a list does. `wide` lifts the reading width.
  */
-export function Screen({ header, footer, scroll, scrollRef, wide, children }) {
+export function Screen({ header, footer, scroll, scrollRef, wide, transparent, children }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const side = Math.max(left, right);
   const column = clsx('w-full self-center', !wide && 'max-w-content');
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={FILL}>
       <View
-        className="flex-1 bg-page"
+        className={clsx('flex-1', !transparent && 'bg-page')}
         style={{ paddingTop: top, paddingBottom: bottom, paddingHorizontal: side }}
       >
         {header && <View className={column}>{header}</View>}

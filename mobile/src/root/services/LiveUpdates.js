@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { refreshEverything, refreshSoon } from '@/api/cache/refresh';
 import { membershipRefused } from '@/api/client';
-import { dropOrganizationCache, membershipsQuery, refreshMemberships } from '@/api/memberships';
+import { dropHiddenData, membershipsQuery } from '@/api/memberships';
 import { sendWaitingNow } from '@/api/outbox/runner';
 import { connectSocket } from '@/api/socket';
 import { useMembership, useMemberships, useUser } from '@/hooks/useSession';
@@ -22,9 +22,9 @@ export default function LiveUpdates() {
 
   useSocketEvent('changed', refreshSoon);
   useSocketEvent('inbox:new', refreshSoon);
-  useSocketEvent('access:changed', async (change) => {
-    await refreshMemberships();
-    dropOrganizationCache(change.orgId);
+  useSocketEvent('access:changed', (change) => {
+    dropHiddenData(change.orgId);
+    refreshEverything();
   });
   useSocketEvent('connect', () => {
     refreshEverything();

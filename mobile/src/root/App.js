@@ -1,0 +1,40 @@
+import '@/i18n';
+
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { Provider } from 'react-redux';
+
+import { queryClient } from '@/api/cache/queryClient';
+import { restoreSession } from '@/api/session';
+import { KitProvider } from '@/components/KitProvider';
+import { keepAppFiles } from '@/platform/appFiles';
+import { reportError, startCrashReports } from '@/platform/crashReports';
+import { store } from '@/redux/store';
+
+import { ErrorBoundary } from './ErrorBoundary';
+import { Root } from './Root';
+
+SplashScreen.preventAutoHideAsync();
+startCrashReports();
+keepAppFiles();
+
+export default function App() {
+  const [isRestored, setRestored] = useState(false);
+
+  useEffect(() => {
+    restoreSession()
+      .catch(reportError)
+      .then(() => setRestored(true));
+  }, []);
+
+  return (
+    <Provider store={store}>
+      <QueryClientProvider client={queryClient}>
+        <KitProvider>
+          <ErrorBoundary>{isRestored && <Root />}</ErrorBoundary>
+        </KitProvider>
+      </QueryClientProvider>
+    </Provider>
+  );
+}

@@ -1,0 +1,24 @@
+import { useSelector } from 'react-redux';
+
+import { InviteScreen } from './InviteScreen';
+import { MagicLinkScreen } from './MagicLinkScreen';
+import { OtherServerScreen } from './OtherServerScreen';
+import { ResetPasswordScreen } from './ResetPasswordScreen';
+import { SetupScreen } from './SetupScreen';
+
+const SCREENS = {
+  setup: SetupScreen,
+  invite: InviteScreen,
+  'magic-link': MagicLinkScreen,
+  'reset-password': ResetPasswordScreen,
+};
+
+/** What a mailed link opens, whether or not someone is signed in. */
+export function AccountLinkScreen({ link, onClose }) {
+  const serverUrl = useSelector((state) => state.session.serverUrl);
+  if (link.serverUrl !== serverUrl) {
+    return <OtherServerScreen link={link} presentServerUrl={serverUrl} onClose={onClose} />;
+  }
+  const LinkScreen = SCREENS[link.kind];
+  return <LinkScreen key={link.token} link={link} onClose={onClose} />;
+}

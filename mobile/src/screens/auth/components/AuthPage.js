@@ -1,0 +1,37 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Screen } from '@/components/screen/Screen';
+import { Text } from '@/components/Text';
+import { colors } from '@/theme/tokens';
+
+const GLOW = [colors.accent.row, colors.page];
+const GLOW_BOX = [StyleSheet.absoluteFill, { bottom: '45%' }];
+
+/** The frame of every screen outside an organization: an icon, a title and one narrow column. */
+export function AuthPage({ icon, title, subtitle, children }) {
+  return (
+    <View role="main" className="flex-1 bg-page">
+      <LinearGradient colors={GLOW} style={GLOW_BOX} />
+      <Screen scroll transparent>
+        <View className="w-full max-w-md grow justify-center gap-4 self-center py-4">
+          <View className="items-center gap-2 pb-2">
+            <View className="mb-3 h-20 w-20 items-center justify-center rounded-sheet border border-accent-tint bg-accent-row">
+              <Icon icon={icon} tone="accent" size={36} />
+            </View>
+            <Text variant="title" className="text-center">
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text tone="muted" className="text-center">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {children}
+        </View>
+      </Screen>
+    </View>
+  );
+}

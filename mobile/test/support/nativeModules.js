@@ -1,0 +1,26 @@
+// Stand-ins for what only a phone has. Everything else, the server included, is the real thing.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () => require('./device').netInfo);
+jest.mock('expo-secure-store', () => require('./device').secureStore);
+jest.mock('expo-linking', () => require('./device').linking);
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => globalThis.crypto.getRandomValues(bytes) }));
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+// Without a layout pass, a list would think that it has no room and show nothing.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(2000),
+    measureFirstChildLayout: box(2000),
+    measureItemLayout: box(100),
+  };
+});
