@@ -17,14 +17,14 @@ export const useAudienceCount = (audience, enabled) =>
 
 export const useAudienceBreakdown = (audience) => useOrgQuery(askAbout('/audiences/breakdown', audience));
 
-export const useSavedAudiences = () => useOrgList({ kind: 'audience', path: '/audiences' });
+export const useSavedAudiences = () => useOrgList({ kind: 'audience', path: '/audiences/saved' });
 
 export const useSaveAudience = () =>
-  useOrgMutation({ request: (api, saved) => api.create('/audiences', saved), refresh: ['audience'] });
+  useOrgMutation({ request: (api, saved) => api.create('/audiences/saved', saved), refresh: ['audience'] });
 
 export const useDeleteSavedAudience = () =>
   useOrgMutation({
-    request: (api, id) => api.delete(`/audiences/${id}`),
+    request: (api, id) => api.delete(`/audiences/saved/${id}`),
     optimistic: (cache, id) => cache.remove('audience', id),
     refresh: ['audience'],
   });

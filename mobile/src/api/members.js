@@ -1,18 +1,49 @@
-import { useOrgList, useOrgQuery } from './resource';
+import { refreshMemberships } from './memberships';
+import { useOrgList, useOrgMutation, useOrgQuery } from './resource';
+
+// Lists of people are not worth the room on the device, and should not linger on a shared one.
+const DIRECTORY = { kind: 'member', keepPrevious: true, persist: false };
+const PAGE = { limit: 40 };
 
 export const usePeople = ({ q, managersOnly }) =>
-  useOrgList({
-    kind: 'member',
-    path: '/people',
-    params: { q, managers: managersOnly, limit: 30 },
-    keepPrevious: true,
-  });
+  useOrgList({ ...DIRECTORY, path: '/people', params: { q, managers: managersOnly, ...PAGE } });
 
 export const usePeopleById = (userIds) =>
   useOrgQuery({
-    kind: 'member',
-    path: '/people',
-    params: { ids: userIds.join() },
+    ...DIRECTORY,
+    path: '/people/lookup',
+    params: { userIds },
+    request: (api) => api.post('/people/lookup', { userIds }),
     enabled: userIds.length > 0,
-    keepPrevious: true,
   });
+
+export const useMembers = (filters) =>
+  useOrgList({ ...DIRECTORY, path: '/members', params: { ...filters, ...PAGE } });
+
+export const useMember = (id) => useOrgQuery({ kind: 'member', id, path: `/members/${id}`, persist: false });
+
+export const useChangeMember = (id) =>
+  useOrgMutation({
+    request: (api, changes) => api.patch(`/members/${id}`, changes),
+    onSuccess(member, _changes, cache) {
+      cache.update('member', (_data, key) => key.id === id && member);
+      // The member may be the admin who is making the change.
+      refreshMemberships();
+    },
+    refresh: ['member', 'group'],
+  });
+
+export const useTakeOver = (id) =>
+  useOrgMutation({
+    request: (api) => api.post(`/members/${id}/takeover`),
+    refresh: ['task', 'article', 'form', 'document'],
+  });
+
+export const useInvite = () =>
+  useOrgMutation({ request: (api, invite) => api.create('/invites', invite), refresh: ['member'] });
+
+export const useResendInvite = () =>
+  useOrgMutation({ request: (api, id) => api.post(`/invites/${id}/resend`), refresh: ['member'] });
+
+export const useRevokeInvite = () =>
+  useOrgMutation({ request: (api, id) => api.delete(`/invites/${id}`), refresh: ['member'] });

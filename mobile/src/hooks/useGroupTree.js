@@ -5,11 +5,13 @@ import { toggled } from '@/utils/toggled';
 
 const FEW_GROUPS = 25;
 
-/** The groups' query, and their index. `keep`, which must not change between renders, narrows them. */
-export function useGroupTree(keep) {
+const isInUse = (group) => !group.archived;
+
+/** The groups' query, and an index of those to `keep`. That function must stay the same between renders. */
+export function useGroupTree(keep = isInUse) {
   const query = useGroups();
   const { data } = query;
-  const tree = useMemo(() => groupTree((data?.items ?? []).filter(keep ?? Boolean)), [data, keep]);
+  const tree = useMemo(() => groupTree(data?.groups.filter(keep) ?? []), [data, keep]);
   return { query, tree };
 }
 

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../Button';
 import { ChipCloud } from '../ChipCloud';
-import { SearchField } from '../fields/SearchField';
 import { FilterChips } from '../FilterChips';
 import { Icon } from '../Icon';
 import { OptionRow } from '../OptionRow';
@@ -18,7 +17,6 @@ import { SavedAudiences } from './SavedAudiences';
 
 function Groups({ choice }) {
   const { t } = useTranslation('audience');
-  const [search, setSearch] = useState('');
   const { audience, groups } = choice;
 
   function noteOn(group) {
@@ -27,7 +25,7 @@ function Groups({ choice }) {
     return name && t('includedIn', { name });
   }
 
-  const everyone = choice.mayAddressEveryone && !search && (
+  const everyone = choice.mayAddressEveryone && (
     <OptionRow
       multiple
       label={t('everyone')}
@@ -38,17 +36,13 @@ function Groups({ choice }) {
     />
   );
   return (
-    <>
-      <SearchField label={t('searchGroups')} value={search} onChange={setSearch} className="px-4 pb-2" />
-      <GroupOptions
-        {...groups}
-        search={search.trim()}
-        selectedIds={audience.groupIds}
-        onToggle={(group) => choice.toggleGroup(group.id)}
-        noteOn={noteOn}
-        header={everyone}
-      />
-    </>
+    <GroupOptions
+      {...groups}
+      selectedIds={audience.groupIds}
+      onToggle={(group) => choice.toggleGroup(group.id)}
+      noteOn={noteOn}
+      header={everyone}
+    />
   );
 }
 

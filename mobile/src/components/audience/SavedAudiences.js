@@ -72,12 +72,14 @@ export function SavedAudiences({ choice }) {
               onPress={() => choice.replace(item.audience)}
               className="flex-1"
             />
-            <IconButton
-              icon={Trash2}
-              tone="muted"
-              label={t('saved.delete', { name: item.name })}
-              onPress={() => remove(item)}
-            />
+            {item.canDelete && (
+              <IconButton
+                icon={Trash2}
+                tone="muted"
+                label={t('saved.delete', { name: item.name })}
+                onPress={() => remove(item)}
+              />
+            )}
           </View>
         )}
       />

@@ -1,0 +1,16 @@
+import { refreshMemberships } from './memberships';
+import { useOrgMutation, useOrgQuery } from './resource';
+
+export const useOrganization = () => useOrgQuery({ kind: 'organization', path: '/organization' });
+
+export const useChangeOrganization = () =>
+  useOrgMutation({
+    request: (api, changes) => api.patch('/organization', changes),
+    onSuccess(organization, _changes, cache) {
+      cache.patch('organization', organization.id, organization);
+      refreshMemberships();
+    },
+  });
+
+export const useCreateOrganization = () =>
+  useOrgMutation({ orgId: null, request: (api, organization) => api.post('/organizations', organization) });

@@ -1,0 +1,43 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { isPartner, ROLES } from '#domain/roles.js';
+import { GroupsField } from '@/components/audience/GroupsField';
+import { ChoiceField } from '@/components/fields/ChoiceField';
+import { useGroupTree } from '@/hooks/useGroupTree';
+
+/** A form's `role` and `groupIds`. A partner belongs to partner groups only. */
+export function AccessFields({ form }) {
+  const { t } = useTranslation('admin');
+  const { control } = form;
+  const { tree } = useGroupTree();
+  const partner = isPartner(useWatch({ control, name: 'role' }));
+
+  function dropGroupsClosedTo(role) {
+    if (!isPartner(role)) return;
+    const kept = form.getValues('groupIds').filter((id) => tree.byId.get(id)?.kind === 'partner');
+    form.setValue('groupIds', kept, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="role"
+        label={t('role')}
+        options={ROLES.map((value) => ({
+          value,
+          label: t(`common:roles.${value}`),
+          description: t(`roleHints.${value}`),
+        }))}
+        onChange={dropGroupsClosedTo}
+      />
+      <GroupsField
+        control={control}
+        name="groupIds"
+        label={t('groups.title')}
+        partnerOnly={partner}
+        hint={partner ? t('partnerGroupsOnly') : undefined}
+      />
+    </>
+  );
+}
