@@ -13,6 +13,8 @@ const HELP = `Usage: crewline <command>
 ${Object.entries(COMMANDS)
   .map(([name, { about }]) => `  ${usage(name).padEnd(20)}${about}`)
   .join('\n')}
+
+  --lan               With start or demo: let a phone on the local network in, over plain HTTP
   --help, --version
 
 Settings come from the environment:
@@ -31,7 +33,11 @@ function misuse(problem) {
 }
 
 function parse() {
-  const options = { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' } };
+  const options = {
+    help: { type: 'boolean', short: 'h' },
+    version: { type: 'boolean', short: 'v' },
+    lan: { type: 'boolean' },
+  };
   try {
     return parseArgs({ options, allowPositionals: true });
   } catch (error) {
@@ -39,14 +45,14 @@ function parse() {
   }
 }
 
-async function runCommand([name, ...operands]) {
+async function runCommand([name, ...operands], env) {
   if (!Object.hasOwn(COMMANDS, name)) misuse(name ? `There is no command "${name}".` : 'Name a command.');
   if (operands.length !== (COMMANDS[name].operand ? 1 : 0)) misuse(`Write it as: crewline ${usage(name)}`);
   // Whatever the server writes is for its own account alone.
   process.umask(0o077);
   try {
     const { default: command } = await import(`./commands/${name}.js`);
-    await command(process.env, ...operands);
+    await command(env, ...operands);
   } catch (error) {
     // Errors with a code are expected ones, whose message says what to do. Any other is a bug.
     console.error(`crewline ${name}: ${error.code ? error.message || error.code : error.stack}`);
@@ -58,4 +64,4 @@ const { values, positionals } = parse();
 if (values.help) console.log(HELP);
 else if (values.version)
   console.log(JSON.parse(readFileSync(new URL('../../../package.json', import.meta.url))).version);
-else await runCommand(positionals);
+else await runCommand(positionals, { ...process.env, ...(values.lan && { LOCAL_NETWORK: 'true' }) });

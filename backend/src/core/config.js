@@ -1,30 +1,41 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
+import { readReach } from './config/reach.js';
+import { address, ConfigError, networks, oneOf, origins, secret, wholeNumber } from './config/settings.js';
 
-export class ConfigError extends Error {}
+const WEB = ['https', 'http'];
 
-function wholeNumber(env, name, fallback, { min, max }) {
-  const value = env[name] ? Number(env[name]) : fallback;
-  if (Number.isInteger(value) && value >= min && value <= max) return value;
-  throw new ConfigError(`${name} must be a whole number from ${min} to ${max}.`);
+function readS3(env) {
+  const url = address(env, 'S3_URL', WEB);
+  if (!url) return null;
+  const { S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey, S3_REGION: region } = env;
+  if (!accessKeyId || !secretAccessKey)
+    throw new ConfigError('S3_URL needs S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY.');
+  return { url: url.replace(/\/+$/, ''), accessKeyId, secretAccessKey, region: region || 'us-east-1' };
 }
 
-function address(env, name, protocols) {
-  if (!env[name]) return null;
-  if (protocols.includes(URL.parse(env[name])?.protocol.slice(0, -1))) return env[name];
-  throw new ConfigError(`${name} must be a URL that starts with ${protocols.join(':// or ')}://.`);
-}
-
+/** Reads the settings that docs/configuration.md lists, and throws a ConfigError for one that is wrong or unsafe. */
 export function loadConfig(env) {
+  const dataDir = resolve(env.DATA_DIR || 'data');
   return {
-    host: env.HOST || '127.0.0.1',
-    port: wholeNumber(env, 'PORT', 8000, { min: 0, max: 65535 }),
-    dataDir: resolve(env.DATA_DIR || 'data'),
+    ...readReach(env),
+    trustProxy: networks(env, 'TRUST_PROXY'),
+    corsOrigins: origins(env, 'CORS_ORIGINS'),
+    rateLimitPerMinute: wholeNumber(env, 'RATE_LIMIT_PER_MINUTE', 600, { min: 1, max: 1e9 }),
+
+    dataDir,
+    filesDir: resolve(env.FILES_DIR || join(dataDir, 'files')),
+    s3: readS3(env),
     databaseUrl: address(env, 'DATABASE_URL', ['postgres', 'postgresql']),
     databasePoolSize: wholeNumber(env, 'DATABASE_POOL_SIZE', 10, { min: 1, max: 1000 }),
+
     smtpUrl: address(env, 'SMTP_URL', ['smtp', 'smtps']),
     mailFrom: env.MAIL_FROM || null,
-    publicUrl: address(env, 'PUBLIC_URL', ['http', 'https'])?.replace(/\/+$/, '') ?? null,
-    rateLimitPerMinute: wholeNumber(env, 'RATE_LIMIT_PER_MINUTE', 600, { min: 1, max: 1e9 }),
-    logLevel: env.LOG_LEVEL || 'info',
+    pushGatewayUrl: address(env, 'PUSH_GATEWAY_URL', WEB),
+    translatorUrl: address(env, 'TRANSLATOR_URL', WEB),
+    translatorKey: env.TRANSLATOR_KEY || null,
+
+    logLevel: oneOf(env, 'LOG_LEVEL', ['info', 'debug', 'warn', 'error', 'silent']),
+    metricsToken: secret(env, 'METRICS_TOKEN', { minLength: 16 }),
+    sentryDsn: address(env, 'EXPO_PUBLIC_SENTRY_DSN', WEB),
   };
 }
