@@ -1,6 +1,7 @@
 import { createMail } from '#adapters/mail.js';
 import { createAccessTokens } from '#core/accessTokens.js';
 import { lockDataDir } from '#core/dataDir.js';
+import { serveSnapshots } from '#core/database/embedded/snapshots.js';
 import { openDatabase } from '#core/database/index.js';
 import { prepareRestrictedRole } from '#core/database/restrictedRole.js';
 import { openJobs } from '#core/jobs.js';
@@ -8,6 +9,7 @@ import { createLogger } from '#core/logging.js';
 import { collectFolder } from '#core/modules.js';
 import { createRateLimit } from '#core/rateLimit.js';
 import { issueSetupLink } from '#services/accounts/organizations.js';
+import { resumeJobs } from '#services/operations/upkeep.js';
 import { loadHooks } from '#services/shared/hooks.js';
 import { installationSecret } from '#services/shared/installationSecret.js';
 import { createApp } from './api/app.js';
@@ -32,11 +34,13 @@ async function openRuntime(config, options, closers) {
 
   runtime.database = await openDatabase(config, { ...options, log });
   closers.push(runtime.database.close);
-  const { pool, needsRestrictedRole } = runtime.database;
+  const { pool, needsRestrictedRole, directory } = runtime.database;
+  if (directory) closers.push(await serveSnapshots({ dataDir: config.dataDir, directory, pool, log }));
 
   const definitions = await collectFolder(new URL('workers/jobs/', import.meta.url));
   runtime.jobs = await openJobs({ pool, definitions, log });
   closers.push(runtime.jobs.stop);
+  await resumeJobs(runtime);
 
   if (needsRestrictedRole) await prepareRestrictedRole(pool);
   runtime.accessTokens = await createAccessTokens(await installationSecret(runtime, 'access-tokens'));
@@ -59,7 +63,9 @@ export async function startServer(config, options = {}) {
     const runtime = await openRuntime(config, options, closers);
     const app = await createApp(runtime, options);
     runtime.sockets = await startRealtime(runtime, app.server);
-    closers.push(() => Promise.all([app.close(), runtime.sockets.close()]));
+    // Requests end first, then jobs, and only then the link that carries their events to other servers.
+    closers.push(runtime.sockets.close, runtime.jobs.stop);
+    closers.push(() => Promise.all([app.close(), runtime.sockets.dropClients()]));
 
     await app.listen({ host: config.host, port: config.port });
     const url = localUrl(config.host, app.server.address().port);

@@ -30,6 +30,8 @@ export function createMail({ smtpUrl, mailFrom, publicUrl, dataDir }) {
       if (link) console.log(`Mail to ${to} is in the outbox: ${link}`);
     },
 
+    check: async () => smtpUrl && (await connect()).verify(),
+
     close: () => transport?.close(),
   };
 }

@@ -2,8 +2,9 @@ import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import Fastify, { LogController } from 'fastify';
 import { LIMITS } from '#domain/limits.js';
-import { acrossOrganizations } from '#services/shared/context.js';
+import { serveMonitoring } from './monitoring.js';
 import { sendRefusal } from './refusals.js';
+import { protect } from './security.js';
 import { API_PREFIX, loadRoutes, registerRoutes } from './v1/routes.js';
 import { serveWebApp } from './webApp.js';
 
@@ -26,6 +27,9 @@ export async function createApp(runtime, { onReply, extendApp }) {
     // A request's address can hold a link's token or a search.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.requestBytes,
+    trustProxy: runtime.config.trustProxy.length > 0 && runtime.config.trustProxy,
+    // Long enough for the largest upload on a weak connection.
+    requestTimeout: 10 * 60_000,
     frameworkErrors: sendRefusal,
   });
   app.decorateRequest('caller', null);
@@ -34,6 +38,8 @@ export async function createApp(runtime, { onReply, extendApp }) {
     done();
   });
   app.setErrorHandler(sendRefusal);
+  await protect(app, runtime.config);
+  await serveMonitoring(app, runtime);
   parseBodies(app);
   await app.register(multipart);
   await app.register(compress, {
@@ -50,8 +56,6 @@ export async function createApp(runtime, { onReply, extendApp }) {
     `${API_PREFIX}/openapi.json`,
     async () => (description ??= (await import('./v1/openapi.js')).describeApi(routes)),
   );
-  app.get('/health', async () => ({ status: 'ok' }));
-  app.get('/ready', () => acrossOrganizations(runtime, () => ({ status: 'ready' })));
   await serveWebApp(app);
   return app;
 }

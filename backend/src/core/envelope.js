@@ -1,4 +1,5 @@
 import { Refusal } from './errors.js';
+import { isOutage } from './outages.js';
 import { wordingFor } from './wording.js';
 
 export const successEnvelope = (data) => ({ success: true, data: data ?? null });
@@ -19,5 +20,5 @@ export function refusalEnvelope({ code, values, fields, details }, languages) {
 export function asRefusal(error, log, where) {
   if (error instanceof Refusal) return error;
   log.error({ err: error, where }, 'request failed');
-  return new Refusal('SERVER_ERROR');
+  return new Refusal(isOutage(error) ? 'SERVICE_UNAVAILABLE' : 'SERVER_ERROR');
 }

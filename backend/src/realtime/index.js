@@ -18,7 +18,12 @@ const renewalSchema = yup.object({ token: text(2000).required() });
  */
 export async function startRealtime(runtime, httpServer) {
   const events = await collectFolder(new URL('events/', import.meta.url));
-  const io = new Server(httpServer, { serveClient: false, maxHttpBufferSize: MAX_EVENT_BYTES });
+  const { corsOrigins } = runtime.config;
+  const io = new Server(httpServer, {
+    serveClient: false,
+    maxHttpBufferSize: MAX_EVENT_BYTES,
+    ...(corsOrigins.length > 0 && { cors: { origin: corsOrigins } }),
+  });
   const keeper = createRoomKeeper(runtime, io);
   const definitions = new Map(events.map((definition) => [definition.event, definition]));
 
@@ -78,11 +83,20 @@ export async function startRealtime(runtime, httpServer) {
     });
   });
 
+  const local = {
+    emit: ({ to, except }, event, payload) => io.local.to(to).except(except).emit(event, payload),
+    refreshAccess: keeper.reviewUsers,
+  };
+  const everywhere = runtime.database.embedded
+    ? local
+    : (await import('./peers.js')).shareWithPeers(runtime, io, local);
+
   return {
     io,
-    emit: ({ to, except }, event, payload) => io.to(to).except(except).emit(event, payload),
-    refreshAccess: keeper.reviewUsers,
-    // Closing transports, not sockets, has clients reconnect when the server is back.
-    close: () => io.engine.close(),
+    emit: everywhere.emit,
+    refreshAccess: everywhere.refreshAccess,
+    // Closing transports, not sockets, has clients reconnect when a server is back.
+    dropClients: () => io.engine.close(),
+    close: () => everywhere.close?.(),
   };
 }

@@ -1,41 +1,58 @@
 import { join } from 'node:path';
 import pg from 'pg';
 import { migrate } from './migrate.js';
+import { openNotifications } from './notifications.js';
 import { bypassesRowSecurity } from './restrictedRole.js';
 import { createTransact } from './transact.js';
 
 // Counts and sequence numbers stay far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-async function openEngine({ databaseUrl, databasePoolSize, dataDir }, { inMemory }) {
-  if (!databaseUrl) {
-    const { openEmbedded } = await import('./embedded/index.js');
-    return openEmbedded({ directory: inMemory ? undefined : join(dataDir, 'database') });
-  }
-  const pool = new pg.Pool({
+export const embeddedDirectory = (dataDir) => join(dataDir, 'database');
+
+function openPostgres({ databaseUrl, databasePoolSize }) {
+  const connection = {
     connectionString: databaseUrl,
-    max: databasePoolSize,
-    pipeline: true,
     connectionTimeoutMillis: 10_000,
-    // Compiling a query costs more than any of ours takes to run.
-    options: '-c jit=off',
-  });
-  return { pool, close: () => pool.end() };
+    // Finds out about a server that vanished without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
+  // Compiling a query costs more than any of ours takes to run.
+  const pool = new pg.Pool({ ...connection, max: databasePoolSize, pipeline: true, options: '-c jit=off' });
+  return {
+    pool,
+    close: () => pool.end(),
+    openNotifications: (handlers) => openNotifications(connection, handlers),
+  };
 }
 
-/** Opens and migrates PostgreSQL, or the embedded database where no URL is set. */
-export async function openDatabase(config, { log, inMemory, onStatement }) {
-  const { pool, close } = await openEngine(config, { inMemory });
-  pool.on('error', (err) => log.error({ err }, 'idle database connection failed'));
+/** Connects to PostgreSQL, or where no URL is set opens the embedded database in `directory`, as it is. */
+export async function openEngine(config, { log, directory }) {
+  const engine = config.databaseUrl
+    ? openPostgres(config)
+    : await (await import('./embedded/index.js')).openEmbedded({ directory });
+  engine.pool.on(
+    'error',
+    (err) => engine.pool.ending || log.error({ err }, 'idle database connection failed'),
+  );
   // A lost connection fails its queries, but would also end the process if nothing listened.
-  pool.on('connect', (client) => client.on('error', () => {}));
+  engine.pool.on('connect', (client) => client.on('error', () => {}));
+  return engine;
+}
+
+/** Opens the database and migrates it. */
+export async function openDatabase(config, { log, inMemory, onStatement }) {
+  const embedded = !config.databaseUrl;
+  const directory = embedded && !inMemory ? embeddedDirectory(config.dataDir) : undefined;
+  const engine = await openEngine(config, { log, directory });
   try {
-    await migrate(pool);
-    const needsRestrictedRole = await bypassesRowSecurity(pool);
-    const transact = createTransact(pool, { needsRestrictedRole, onStatement });
-    return { pool, embedded: !config.databaseUrl, needsRestrictedRole, transact, close };
+    await migrate(engine.pool);
+    const needsRestrictedRole = await bypassesRowSecurity(engine.pool);
+    const transact = createTransact(engine.pool, { needsRestrictedRole, onStatement });
+    return { ...engine, embedded, directory, needsRestrictedRole, transact };
   } catch (error) {
-    await close();
+    await engine.close();
     throw error;
   }
 }

@@ -16,9 +16,12 @@ async function getMigrations() {
   return Object.fromEntries(files.map((file) => [basename(file, '.sql'), sqlMigration(file)]));
 }
 
+export const knownMigrations = async () => Object.keys(await getMigrations()).sort();
+
 /** Applies what is missing in one transaction, under a lock that other starting servers wait for. */
-export async function migrate(pool) {
+export async function migrate(pool, { upTo } = {}) {
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  const migrator = new Migrator({ db, provider: { getMigrations } });
+  const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
   if (error) throw error;
 }

@@ -1,0 +1,15 @@
+import { maintainDatabase } from '#services/operations/upkeep.js';
+
+export default [
+  {
+    name: 'vacuum-changed-tables',
+    cron: '* * * * *',
+    run: (runtime) => maintainDatabase(runtime, { all: false }),
+  },
+  // A crash loses the counts of changes, and tables that never change still need freezing.
+  {
+    name: 'vacuum-all-tables',
+    cron: '43 2 * * *',
+    run: (runtime) => maintainDatabase(runtime, { all: true }),
+  },
+];

@@ -1,0 +1,3 @@
+export default {
+  SERVICE_UNAVAILABLE: 503,
+};
