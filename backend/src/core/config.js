@@ -32,7 +32,7 @@ export function loadConfig(env) {
     mailFrom: env.MAIL_FROM || null,
     pushGatewayUrl: address(env, 'PUSH_GATEWAY_URL', WEB),
     translatorUrl: address(env, 'TRANSLATOR_URL', WEB),
-    translatorKey: env.TRANSLATOR_KEY || null,
+    translatorKey: env.TRANSLATOR_API_KEY || null,
 
     logLevel: oneOf(env, 'LOG_LEVEL', ['info', 'debug', 'warn', 'error', 'silent']),
     metricsToken: secret(env, 'METRICS_TOKEN', { minLength: 16 }),
