@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+import { createDiskStorage } from '#adapters/diskStorage.js';
 import { createMail } from '#adapters/mail.js';
 import { createAccessTokens } from '#core/accessTokens.js';
 import { lockDataDir } from '#core/dataDir.js';
@@ -27,6 +29,7 @@ async function openRuntime(config, options, closers) {
     now: options.now ?? (() => new Date()),
     hooks: await loadHooks(),
     mail: createMail(config),
+    storage: createDiskStorage(join(config.dataDir, 'files')),
     limitUser: createRateLimit(config.rateLimitPerMinute),
     limitAddress: createRateLimit(config.rateLimitPerMinute * USERS_PER_ADDRESS),
   };

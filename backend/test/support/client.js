@@ -37,12 +37,12 @@ export function createClient(serverUrl, currentHeaders = () => ({})) {
     throw Object.assign(error, { status, code, details, fields: details.fields, reason: json.message });
   };
 
-  function upload(name, bytes, mime = 'application/octet-stream', path = '/files') {
+  function upload(name, bytes, mime = 'application/octet-stream', path = '/files', method = 'POST') {
     const boundary = 'crewline-test-boundary';
     const head = `--${boundary}\r\ncontent-disposition: form-data; name="file"; filename="${name}"\r\n`;
     const parts = [head, `content-type: ${mime}\r\n\r\n`, bytes, `\r\n--${boundary}--\r\n`];
     const body = Buffer.concat(parts.map((part) => Buffer.from(part)));
-    return call('POST')(path, body, { 'content-type': `multipart/form-data; boundary=${boundary}` });
+    return call(method)(path, body, { 'content-type': `multipart/form-data; boundary=${boundary}` });
   }
 
   return {

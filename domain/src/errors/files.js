@@ -1,0 +1,3 @@
+export default {
+  FILE_TOO_LARGE: 413,
+};
