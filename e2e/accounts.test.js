@@ -86,6 +86,6 @@ test('one person accepts an invitation as a new account and another as an existi
   await press(page, 'Switch organization: City Clinic');
   await see(page, 'Your organizations');
   await check(page, 'switcher');
-  await press(page, 'Corner Shop');
+  await press(page, /^Corner Shop/);
   await seeOrganization(page, 'Corner Shop');
 });

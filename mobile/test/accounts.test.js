@@ -91,9 +91,9 @@ test('someone in two organizations picks one, and switches from the header', asy
   await clinic.addPerson('Mia Member', { email: mia.email });
   await renderSignedOut();
   await signInAs(mia);
-  await press('City Clinic');
+  await press(/^City Clinic/);
   await press('Switch organization: City Clinic');
-  await press('Nordmarkt');
+  await press(/^Nordmarkt/);
   expect(screen.queryByText('City Clinic')).toBeNull();
   await seeOrganization('Nordmarkt');
 });

@@ -16,13 +16,7 @@ function OrganizationRow({ membership, isActive, onPress }) {
   const { t } = useTranslation();
   const { orgName, role, unreadCount } = membership;
   return (
-    <Card
-      selected={isActive}
-      aria-current={isActive}
-      label={unreadCount ? t('waiting', { name: orgName, number: unreadCount }) : orgName}
-      onPress={onPress}
-      className="flex-row items-center"
-    >
+    <Card selected={isActive} aria-current={isActive} onPress={onPress} className="flex-row items-center">
       <IconTile icon={Building2} />
       <View className="flex-1">
         <Text variant="strong">{orgName}</Text>

@@ -7,11 +7,18 @@ import { resetDevice, world } from './app';
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// The server's replies and events arrive when they will, and tests wait for what they lead to.
-const logError = console.error;
-console.error = (message, ...rest) => {
-  if (!String(message).includes('not wrapped in act(')) logError(message, ...rest);
-};
+const EXPECTED_NOISE = [
+  // The server's replies and events arrive when they will, and tests wait for what they lead to.
+  'not wrapped in act(',
+  // A bottom sheet looks for a native view.
+  "Couldn't find the scrollable node handle id",
+];
+for (const level of ['error', 'warn']) {
+  const log = console[level];
+  console[level] = (message, ...rest) => {
+    if (!EXPECTED_NOISE.some((noise) => String(message).includes(noise))) log(message, ...rest);
+  };
+}
 
 afterEach(resetDevice);
 afterAll(() => world.closeSockets());
