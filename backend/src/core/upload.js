@@ -29,7 +29,7 @@ async function* wholeContent(stream, maxBytes) {
 }
 
 /** The multipart field `file` as `{ name, content }`. Reading `content` fails once it passes `maxBytes`. */
-export async function readUpload(request, maxBytes) {
+export async function readUpload(request, maxBytes, name) {
   if (request.headers['content-length'] > maxBytes + ENVELOPE_BYTES) throw fileTooLarge(maxBytes);
   const limits = { fileSize: maxBytes, fields: 10, fieldSize: 1024 };
   const part = request.isMultipart() && (await request.file({ limits }).catch(malformed));
@@ -38,7 +38,7 @@ export async function readUpload(request, maxBytes) {
     throw invalid({ file: problem('files:missing') });
   }
   return {
-    name: cleanName(part.filename),
+    name: cleanName(name ?? part.filename),
     content: wholeContent(part.file, maxBytes),
     clientId: part.fields.clientId?.value,
   };

@@ -17,7 +17,7 @@ export default [
     query: uploadQuery,
     returns: attachment,
     async run(caller, { request, query }) {
-      const upload = await readUpload(request, LIMITS.fileBytes);
+      const upload = await readUpload(request, LIMITS.fileBytes, query.name);
       const { clientId } = validate(uploadQuery, { clientId: upload.clientId, ...query });
       return uploadFile(caller, upload, clientId);
     },

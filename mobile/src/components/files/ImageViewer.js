@@ -1,0 +1,83 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Download from 'lucide-react-native/icons/download';
+import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useDownload } from '@/api/files';
+import { IconButton } from '../IconButton';
+import { ModalLayer } from '../overlay/ModalLayer';
+import { OverlayHost } from '../overlay/OverlayHost';
+import { Screen } from '../screen/Screen';
+import { Text } from '../Text';
+import { AuthorizedImage } from './AuthorizedImage';
+
+const ZOOM = 2.5;
+
+/** The thumbnail shows at once, and the full picture covers it when it has arrived. */
+function Picture({ file, zoomed }) {
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const fit = Math.min(frame.width / (file.width ?? 1), frame.height / (file.height ?? 1));
+  const scale = zoomed ? fit * ZOOM : fit;
+  const size = {
+    width: Math.max(frame.width, (file.width ?? 1) * scale),
+    height: Math.max(frame.height, (file.height ?? 1) * scale),
+  };
+  return (
+    <ScrollView onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+      <ScrollView horizontal>
+        <View style={size}>
+          <AuthorizedImage file={file} contentFit="contain" />
+          {file.url && <AuthorizedImage url={file.url} label={file.name} contentFit="contain" />}
+        </View>
+      </ScrollView>
+    </ScrollView>
+  );
+}
+
+/** `pictures` over the whole screen, from the one at `start`. Mount it to show it. */
+export function ImageViewer({ pictures, start = 0, onClose }) {
+  const { t } = useTranslation('files');
+  const [index, setIndex] = useState(start);
+  const [zoomed, setZoomed] = useState(false);
+  const download = useDownload();
+  const file = pictures[index] ?? pictures[0];
+  const step = (by) => setIndex((index + by + pictures.length) % pictures.length);
+
+  const header = (
+    <View className="min-h-16 flex-row items-center gap-2 px-2">
+      <IconButton icon={X} label={t('common:close')} onPress={onClose} />
+      <Text variant="strong" numberOfLines={1} className="flex-1">
+        {file.name}
+      </Text>
+      <IconButton
+        icon={zoomed ? ZoomOut : ZoomIn}
+        label={t(zoomed ? 'zoomOut' : 'zoomIn')}
+        onPress={() => setZoomed(!zoomed)}
+      />
+      {file.url && <IconButton icon={Download} label={t('download')} onPress={() => download.mutate(file)} />}
+    </View>
+  );
+  const footer = pictures.length > 1 && (
+    <View className="flex-row items-center justify-center gap-6">
+      <IconButton icon={ChevronLeft} directional label={t('previous')} onPress={() => step(-1)} />
+      <Text tone="muted">{t('position', { position: index + 1, total: pictures.length })}</Text>
+      <IconButton icon={ChevronRight} directional label={t('next')} onPress={() => step(1)} />
+    </View>
+  );
+
+  return (
+    <ModalLayer label={file.name} onClose={onClose}>
+      <SafeAreaProvider>
+        <Screen wide header={header} footer={footer}>
+          <Picture key={index} file={file} zoomed={zoomed} />
+        </Screen>
+        <OverlayHost />
+      </SafeAreaProvider>
+    </ModalLayer>
+  );
+}
