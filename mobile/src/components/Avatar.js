@@ -1,10 +1,8 @@
 import { clsx } from 'clsx';
-import { Image } from 'expo-image';
 import User from 'lucide-react-native/icons/user';
-import { StyleSheet, View } from 'react-native';
-import { absoluteUrl } from '@/api/server';
-import { useAuthHeaders } from '@/hooks/useAuthHeaders';
+import { View } from 'react-native';
 import { TONES } from '@/theme/tones';
+import { AuthorizedImage } from './files/AuthorizedImage';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -22,13 +20,6 @@ const initialsOf = (name) =>
     // The non-joiner keeps two Arabic initials from forming a word.
     .join('\u200C')
     .toUpperCase();
-
-function Photo({ url }) {
-  const headers = useAuthHeaders(url);
-  if (!headers) return null;
-  const source = { uri: absoluteUrl(url), headers };
-  return <Image source={source} recyclingKey={url} alt="" style={StyleSheet.absoluteFill} />;
-}
 
 /** A person's photo or initials; or, for a group, an `icon`. */
 export function Avatar({ person, icon, size = 40, ringed }) {
@@ -55,7 +46,7 @@ export function Avatar({ person, icon, size = 40, ringed }) {
       ) : (
         <Icon icon={icon ?? User} tone={tone} size={size / 2} />
       )}
-      {name && person.avatarUrl ? <Photo url={person.avatarUrl} /> : null}
+      {name && person.avatarUrl ? <AuthorizedImage url={person.avatarUrl} /> : null}
     </View>
   );
 }
