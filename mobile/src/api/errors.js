@@ -24,7 +24,7 @@ export class ApiError extends Error {
 export const unreachable = (status) =>
   new ApiError({ message: i18next.t('offline:unreachable'), status, code: 'UNREACHABLE', retryable: true });
 
-/** The data of a reply's envelope. A socket's reply has no status, and is judged by its code. */
+/** The data of a reply's envelope, from a request or from the socket. */
 export function unwrap(envelope, status = 0) {
   if (envelope?.success === true) return envelope.data;
   const { code, details } = envelope?.error ?? {};

@@ -2,6 +2,7 @@ import axios from 'axios';
 import i18next from 'i18next';
 
 import { reportFailedRequest } from '@/platform/crashReports';
+import { recheckReachability } from '@/platform/network';
 
 import { unreachable, unwrap } from './errors';
 import { API_ROOT, routeOf, serverUrl } from './server';
@@ -29,7 +30,9 @@ export async function send({ path, server = serverUrl(), headers, ...config }) {
       ...config,
     })
     .catch((error) => {
-      throw axios.isCancel(error) ? error : unreachable();
+      if (axios.isCancel(error)) throw error;
+      recheckReachability();
+      throw unreachable();
     });
 
   const { status } = response;

@@ -15,21 +15,31 @@ import { useScope } from './scope';
  * - `optimistic(cache, input)`, which shows the result at once, and is undone on failure;
  * - `onSuccess(result, input, cache)`;
  * - `refresh`, the kinds to refetch afterwards;
- * - `quiet`, when the screen shows the error itself and wants no toast.
+ * - `quiet`, when the screen shows the error itself and wants no toast;
+ * - `scope`, as in react-query: changes with the same `{ id }` reach the server one after the other.
  */
-export function useOrgMutation({ request, optimistic, onSuccess, refresh = [], quiet, orgId: chosenOrgId }) {
+export function useOrgMutation({
+  request,
+  optimistic,
+  onSuccess,
+  refresh = [],
+  quiet,
+  scope,
+  orgId: chosenOrgId,
+}) {
   const { orgId } = useScope(chosenOrgId);
   // The same input keeps its clientId until it has succeeded, so a double tap or a retry makes one record.
   const [clientIds] = useState(() => new Map());
 
   const mutation = useMutation({
+    scope,
     mutationFn(input) {
       const key = hashKey([input]);
       if (!clientIds.has(key)) clientIds.set(key, newId());
       return request(apiFor(orgId, clientIds.get(key)), input);
     },
     onMutate(input) {
-      const cache = cacheOf(orgId);
+      const cache = cacheOf(orgId, { aheadOfServer: true });
       optimistic?.(cache, input);
       return cache;
     },
@@ -38,7 +48,10 @@ export function useOrgMutation({ request, optimistic, onSuccess, refresh = [], q
       return onSuccess?.(result, input, cache);
     },
     onError: (_error, _input, cache) => cache?.undo(),
-    onSettled: () => void refreshNow(refresh.map((kind) => ({ orgId, kind }))),
+    onSettled(_result, _error, _input, cache) {
+      cache?.resume();
+      refreshNow(refresh.map((kind) => ({ orgId, kind })));
+    },
   });
 
   const { mutateAsync: run } = mutation;

@@ -3,6 +3,7 @@ import { SESSION_HEADERS, withCredentialsLock } from '@/platform/vault';
 import { membershipsLoaded, signedIn, signedOut } from '@/redux/sessionSlice';
 import { currentUserId, store, storeRestored } from '@/redux/store';
 import { createEmitter } from '@/utils/emitter';
+import { hideToast } from '@/utils/toast';
 
 import { closeCache, eraseCache, openCache } from './cache/persistence';
 import { apiFor, credentialHeaders } from './client';
@@ -29,6 +30,8 @@ export async function endSession(reason) {
   store.dispatch(signedOut(reason));
   closeCache();
   closeDrafts();
+  // Its retry action would run as the next person.
+  hideToast();
   await Promise.allSettled([tokensDropped, eraseCache(userId), cacheDropped.emit({ userId })]);
   revokeDroppedTokens();
 }

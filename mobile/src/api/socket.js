@@ -1,4 +1,3 @@
-import i18next from 'i18next';
 import { io } from 'socket.io-client';
 
 import { backoffDelay } from '@/utils/backoff';
@@ -34,7 +33,7 @@ export function connectSocket(userId, orgId) {
     const token = await accessTokenOf(userId, rejectedToken).catch(() => null);
     if (current?.socket !== socket) return;
     if (!token) return connectLater();
-    socket.auth = { token, orgId, language: i18next.language };
+    socket.auth = { token, orgId };
     socket.connect();
   }
 

@@ -1,5 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 
+let isConfigured = false;
+
 /** Reports whether our own server can be reached. Left alone, NetInfo would ask Google instead. */
 export function watchReachability(serverUrl, onChange) {
   NetInfo.configure({
@@ -10,7 +12,15 @@ export function watchReachability(serverUrl, onChange) {
     // A store's own network may reach the server and not the internet.
     useNativeReachability: false,
   });
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-    onChange(isConnected !== false && (!serverUrl || isInternetReachable !== false)),
-  );
+  isConfigured = true;
+  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    const isReachable = isConnected !== false && (!serverUrl || isInternetReachable);
+    // It is neither true nor false while a check is under way.
+    if (typeof isReachable === 'boolean') onChange(isReachable);
+  });
+}
+
+/** Checks now, instead of within the next minute. */
+export function recheckReachability() {
+  if (isConfigured) NetInfo.refresh();
 }

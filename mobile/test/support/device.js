@@ -8,6 +8,7 @@ const networkState = () => ({ isConnected: device.isConnected, isInternetReachab
 
 export const netInfo = {
   configure() {},
+  refresh() {},
   addEventListener(listener) {
     networkListeners.add(listener);
     listener(networkState());

@@ -8,10 +8,17 @@ const mapPages = (list, change) => ({
   pages: list.pages.map((page, index) => ({ ...page, items: change(page.items, index) })),
 });
 
-/** Changes to one organization's cached records, in every list and detail that holds them. */
-export function cacheOf(orgId) {
+/**
+ * Changes to one organization's cached records, in every list and detail that holds them.
+ * A change that is `aheadOfServer` holds back the refetches that it interrupts until `resume()`.
+ */
+export function cacheOf(orgId, { aheadOfServer } = {}) {
   const userId = currentUserId();
   const undoSteps = [];
+  const interrupted = [];
+
+  const resume = () =>
+    interrupted.splice(0).forEach((queryKey) => queryClient.invalidateQueries({ queryKey, exact: true }));
 
   /** `change(data, { id, path, params })` returns a query's new data, or nothing to leave it. */
   function update(kind, change) {
@@ -21,17 +28,22 @@ export function cacheOf(orgId) {
       if (!after || after === before) continue;
       const { isInvalidated, fetchStatus, dataUpdatedAt: updatedAt } = query.state;
       // A reply already on its way is older than this change, and would undo it.
-      if (fetchStatus === 'fetching') query.cancel({ revert: true });
+      if (fetchStatus === 'fetching') {
+        query.cancel({ revert: true });
+        interrupted.push(query.queryKey);
+      }
       queryClient.setQueryData(query.queryKey, after, { updatedAt });
-      if (isInvalidated || fetchStatus === 'fetching') query.invalidate();
+      if (isInvalidated) query.invalidate();
       undoSteps.unshift(() => queryClient.setQueryData(query.queryKey, before, { updatedAt }));
     }
+    if (!aheadOfServer) resume();
   }
 
   const holds = (list, id) => list.pages?.some(({ items }) => items.some((item) => item.id === id));
 
   return {
     update,
+    resume,
 
     /** `change` is the fields to merge, or a function from the record to them. */
     patch(kind, id, change) {

@@ -8,6 +8,7 @@ import { sendWaitingNow } from '@/api/outbox/runner';
 import { connectSocket } from '@/api/socket';
 import { useMembership, useMemberships, useUser } from '@/hooks/useSession';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
+import { recheckReachability } from '@/platform/network';
 
 /** Keeps the socket open, and the cache and the unread counts in step with what it says. */
 export default function LiveUpdates() {
@@ -17,6 +18,7 @@ export default function LiveUpdates() {
   const orgId = (useMembership() ?? anyMembership)?.orgId;
 
   useQuery(membershipsQuery(userId));
+  useEffect(sendWaitingNow, []);
   useEffect(() => (orgId ? connectSocket(userId, orgId) : undefined), [userId, orgId]);
   useEffect(() => membershipRefused.subscribe(() => refreshSoon({ kind: 'membership' })), []);
 
@@ -27,6 +29,7 @@ export default function LiveUpdates() {
     refreshEverything();
   });
   useSocketEvent('connect', () => {
+    recheckReachability();
     refreshEverything();
     sendWaitingNow();
   });
