@@ -63,7 +63,7 @@ export const openLink = (url) => act(async () => announceLink(url));
 /** Presses the control of that name, once it is there. */
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 /** Types into the field with that label, once it is there. */
