@@ -51,7 +51,11 @@ export function createRoomKeeper(runtime, io) {
     if (lostAccess) socket.disconnect(true);
     // Closing only the transport has the client come back by itself, with a fresh token.
     else if (outcome instanceof Error) socket.conn.close();
-    else enter(socket, outcome);
+    else {
+      enter(socket, outcome);
+      // Its access is as it was, but it heard nothing for a moment and may have missed a message.
+      if (!orgId) socket.emit('resumed');
+    }
   }
 
   // Counts changes of access, so that a socket that was connecting during one can tell.

@@ -1,0 +1,3 @@
+export default {
+  MESSAGE_DELETED: 409,
+};
