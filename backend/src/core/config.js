@@ -31,6 +31,7 @@ export function loadConfig(env) {
     smtpUrl: address(env, 'SMTP_URL', ['smtp', 'smtps']),
     mailFrom: env.MAIL_FROM || null,
     pushGatewayUrl: address(env, 'PUSH_GATEWAY_URL', WEB),
+    pushIosTopic: env.CREWLINE_APP_ID || 'app.crewline.staff',
     translatorUrl: address(env, 'TRANSLATOR_URL', WEB),
     translatorKey: env.TRANSLATOR_API_KEY || null,
 
