@@ -6,7 +6,8 @@ import { AuthorizedImage } from './files/AuthorizedImage';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const TINTS = ['accent', 'success', 'draft', 'warning'];
+// Yellow is left out: on a person it means "external".
+const TINTS = ['accent', 'success', 'draft'];
 
 const tintOf = (name) =>
   TINTS[[...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % TINTS.length];

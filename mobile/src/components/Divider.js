@@ -1,1 +1,4 @@
-export { Divider } from 'react-native-paper';
+// Imported and then exported: a re-export would bring all of Paper into the bundle.
+import { Divider } from 'react-native-paper';
+
+export { Divider };

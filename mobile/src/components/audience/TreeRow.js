@@ -16,6 +16,7 @@ export function TreeRow({ row, onFlip, children }) {
     <View className="flex-row items-center">
       <View style={{ width: indent }} />
       <View className="flex-1">{children}</View>
+      {!canOpen && depth > 0 && <View className="ms-1 w-touch" />}
       {canOpen && (
         <IconButton
           icon={open ? ChevronDown : ChevronRight}

@@ -8,16 +8,11 @@ import { InputBox } from './Field';
 /** Looks like an input, shows what is chosen, and opens a sheet. */
 export function SelectBox({ label, text, placeholder, inputRef, ...props }) {
   const { t } = useTranslation();
+  const shown = text || placeholder || t('choose');
   return (
-    <InputBox
-      as={Touchable}
-      ref={inputRef}
-      label={text ? `${label}: ${text}` : label}
-      aria-haspopup="dialog"
-      {...props}
-    >
+    <InputBox as={Touchable} ref={inputRef} label={`${label}: ${shown}`} aria-haspopup="dialog" {...props}>
       <Text tone={text ? 'ink' : 'muted'} numberOfLines={2} className="flex-1 py-2">
-        {text || placeholder || t('choose')}
+        {shown}
       </Text>
       <Icon icon={ChevronDown} size={18} />
     </InputBox>
