@@ -5,6 +5,7 @@ import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-relativetimeformat/polyfill-force.js';
 import '@formatjs/intl-listformat/polyfill-force.js';
 import '@formatjs/intl-displaynames/polyfill-force.js';
+import '@formatjs/intl-supportedvaluesof/polyfill-force.js';
 
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-relativetimeformat/locale-data/en.js';
