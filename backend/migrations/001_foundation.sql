@@ -80,8 +80,14 @@ CREATE TABLE memberships (
   org_id uuid NOT NULL REFERENCES organizations,
   user_id uuid NOT NULL,
   role text NOT NULL CHECK (role IN ('member', 'manager', 'admin', 'partner')),
-  status text NOT NULL CHECK (status IN ('active', 'deactivated')),
+  status text NOT NULL CHECK (status IN ('active', 'deactivated', 'pending')),
   access_ends_at timestamptz(3),
+  -- It exists only through links with other organizations, which then decide its status and end.
+  linked boolean NOT NULL DEFAULT false,
+  -- No link gives this person anything here.
+  barred boolean NOT NULL DEFAULT false,
+  -- Kept for partners only, for the access review.
+  last_active_at timestamptz(3),
   email text,
   display_name text NOT NULL,
   sort_name text COLLATE "C" NOT NULL,
@@ -94,6 +100,7 @@ CREATE INDEX ON memberships (user_id);
 CREATE INDEX ON memberships (org_id, sort_name, user_id);
 CREATE INDEX ON memberships (org_id, email);
 CREATE INDEX ON memberships (org_id, role) WHERE role <> 'member';
+CREATE INDEX ON memberships (access_ends_at) WHERE access_ends_at IS NOT NULL AND status = 'active';
 CALL isolate_by_organization('memberships');
 
 CREATE TABLE groups (
@@ -120,9 +127,12 @@ CREATE TABLE group_members (
   group_id uuid NOT NULL REFERENCES groups,
   user_id uuid NOT NULL,
   direct boolean NOT NULL,
-  PRIMARY KEY (org_id, group_id, user_id)
+  -- Only a link puts the person here, until ends_at.
+  linked boolean NOT NULL DEFAULT false,
+  ends_at timestamptz(3),
+  PRIMARY KEY (org_id, group_id, user_id) INCLUDE (ends_at)
 );
-CREATE INDEX ON group_members (org_id, user_id) INCLUDE (group_id, direct);
+CREATE INDEX ON group_members (org_id, user_id) INCLUDE (group_id, direct, ends_at);
 CALL isolate_by_organization('group_members');
 
 CREATE TABLE invites (
@@ -134,6 +144,7 @@ CREATE TABLE invites (
   display_name text,
   sort_name text COLLATE "C" NOT NULL,
   language text,
+  access_ends_at timestamptz(3),
   invited_at timestamptz(3) NOT NULL,
   UNIQUE (org_id, email)
 );

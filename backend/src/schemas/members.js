@@ -34,6 +34,9 @@ export const member = record({
   status: oneOf(STATUSES),
   joinedAt: time.nullable(),
   invitedAt: time.nullable(),
+  accessEndsAt: time.nullable(),
+  linked: boolean,
+  linkedGroupIds: arrayOf(uuid),
 });
 
 const groupNode = record({

@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits.js';
 import { GROUP_KINDS, ROLES } from '../roles.js';
 import { yup } from '../validation.js';
-import { choice, clientId, email, id, ids, languageTag, text, timeZone } from './common.js';
+import { choice, clientId, email, id, ids, instant, languageTag, text, timeZone } from './common.js';
 
 export const GROUP_LIMITS = { perOrganization: 20_000, perPerson: 500, depth: 12 };
 
@@ -11,6 +11,7 @@ export const inviteSchema = yup.object({
   groupIds: ids(GROUP_LIMITS.perPerson).default([]),
   displayName: text(LIMITS.name).nullable(),
   language: languageTag().nullable(),
+  accessEndsAt: instant().nullable(),
   clientId: clientId(),
 });
 
@@ -18,6 +19,7 @@ export const memberChangesSchema = yup.object({
   role: choice(ROLES),
   groupIds: ids(GROUP_LIMITS.perPerson),
   status: choice(['active', 'deactivated']),
+  accessEndsAt: instant().nullable(),
 });
 
 const placement = { parentId: id().nullable(), timeZone: timeZone().nullable() };

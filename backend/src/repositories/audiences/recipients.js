@@ -1,12 +1,12 @@
 import { sql } from 'kysely';
-import { isActive } from '../members/people.js';
+import { isActive, isPlaced } from '../members/people.js';
 import { anyOf, firstOf, rowsOf } from '../shared/sql.js';
 
 /** A subquery with the membership of every active person whom the audience reaches, once each. */
 export function recipientsOf({ orgId, now }, { allOrg, groupIds, userIds }) {
   const members = sql`select m.* from memberships m where m.org_id = ${orgId} and ${isActive(now)}`;
   const named = sql`m.user_id in (
-    select user_id from group_members where org_id = ${orgId} and group_id = ${anyOf(groupIds)}
+    select user_id from group_members where org_id = ${orgId} and group_id = ${anyOf(groupIds)} and ${isPlaced(now)}
     union all select unnest(${userIds}::uuid[]))`;
   return allOrg
     ? sql`(${members} and m.role <> 'partner' union all ${members} and m.role = 'partner' and ${named})`

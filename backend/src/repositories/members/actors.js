@@ -1,16 +1,16 @@
 import { sql } from 'kysely';
 import { andIf, firstOf, rowsOf } from '../shared/sql.js';
-import { isActive } from './people.js';
-
-/** The groups that the membership aliased `m` was put in. */
-export const directGroupIds = sql`array(select group_id from group_members g
-  where g.org_id = m.org_id and g.user_id = m.user_id and g.direct order by group_id)`;
+import { isActive, isPlaced } from './people.js';
 
 const activeMemberships = (userId, now) => sql`
-  select m.org_id, m.user_id, m.role, m.language, m.access_ends_at, ${directGroupIds} as group_ids,
-    array(select group_id from group_members g where g.org_id = m.org_id and g.user_id = m.user_id) as reach_ids,
+  select m.org_id, m.user_id, m.role, m.language, m.last_active_at,
+    least(m.access_ends_at, placed.ends_at) as access_ends_at,
+    coalesce(placed.group_ids, '{}') as group_ids, coalesce(placed.reach_ids, '{}') as reach_ids,
     o.name as org_name, o.default_language, o.time_zone, o.read_tracking, o.members_post_to_all
-  from memberships m join organizations o on o.id = m.org_id
+  from memberships m join organizations o on o.id = m.org_id,
+    lateral (select array_agg(group_id) filter (where direct) as group_ids, array_agg(group_id) as reach_ids,
+        min(ends_at) as ends_at
+      from group_members where org_id = m.org_id and user_id = m.user_id and ${isPlaced(now)}) placed
   where m.user_id = ${userId} and ${isActive(now)}`;
 
 export const findActiveMembership = ({ db, orgId, now }, userId) =>

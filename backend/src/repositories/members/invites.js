@@ -1,21 +1,29 @@
+import { sql } from 'kysely';
 import { foldText } from '#domain/text.js';
+import { newId } from '#core/ids.js';
+import { json, rowsOf } from '../shared/sql.js';
 
-/** Inviting an address again replaces its open invite. */
-export function upsertInvite({ db, orgId, now }, { id, email, role, groupIds, displayName, language }) {
-  const offer = {
-    role,
-    groupIds,
-    displayName: displayName || null,
-    language: language ?? null,
-    sortName: foldText(displayName || email),
-    invitedAt: now,
-  };
-  return db
-    .insertInto('invites')
-    .values({ id, orgId, email, ...offer })
-    .onConflict((conflict) => conflict.columns(['orgId', 'email']).doUpdateSet(offer))
-    .returning('id')
-    .executeTakeFirst();
+/** Stores invites and returns their ids. Inviting an address again changes its open invite. */
+export async function upsertInvites({ db, orgId, now }, offers) {
+  const rows = offers.map((offer) => ({
+    ...offer,
+    id: newId(),
+    sortName: foldText(offer.displayName || offer.email),
+  }));
+  const stored = await rowsOf(
+    db,
+    sql`insert into invites as i
+          (id, org_id, email, role, group_ids, display_name, sort_name, language, access_ends_at, invited_at)
+        select id, ${orgId}, email, role, "groupIds", nullif("displayName", ''), "sortName", language, "accessEndsAt", ${now}
+        from jsonb_to_recordset(${json(rows)}) as offer (id uuid, email text, role text, "groupIds" uuid[],
+          "displayName" text, "sortName" text, language text, "accessEndsAt" timestamptz)
+        on conflict (org_id, email) do update set
+          (role, group_ids, display_name, sort_name, language, access_ends_at, invited_at) = (excluded.role,
+            excluded.group_ids, excluded.display_name, excluded.sort_name, excluded.language, excluded.access_ends_at,
+            excluded.invited_at)
+        returning id`,
+  );
+  return stored.map(({ id }) => id);
 }
 
 export const findInviteWithOrganization = (db, id) =>

@@ -1,18 +1,24 @@
 import { sql } from 'kysely';
 import { andIf, anyOf, firstOf, holdsWords, rowsOf } from '../shared/sql.js';
-import { directGroupIds } from './actors.js';
+
 import { inGroups, isActive } from './people.js';
 
 const status = (now) => sql`case when ${isActive(now)} then 'active' else 'deactivated' end`;
 
+const groupIds = (condition) => sql`array(select group_id from group_members g
+  where g.org_id = m.org_id and g.user_id = m.user_id and ${condition} order by group_id)`;
+
+// Someone whom a link offers is no member until the host approves.
 const members = ({ orgId, now }) => sql`
   select m.user_id as key, m.sort_name, m.user_id, null::uuid as invite_id, m.email, m.display_name, m.avatar_url,
-    m.role, ${directGroupIds} as group_ids, ${status(now)} as status, m.joined_at, null::timestamptz as invited_at
-  from memberships m where m.org_id = ${orgId}`;
+    m.role, ${groupIds(sql`g.direct`)} as group_ids, ${status(now)} as status, m.joined_at,
+    null::timestamptz as invited_at, m.access_ends_at, m.linked, ${groupIds(sql`g.linked`)} as linked_group_ids
+  from memberships m where m.org_id = ${orgId} and m.status <> 'pending'`;
 
 const invitees = ({ orgId }) => sql`
   select m.id as key, m.sort_name, null::uuid as user_id, m.id as invite_id, m.email, m.display_name,
-    null as avatar_url, m.role, m.group_ids, 'invited' as status, null::timestamptz as joined_at, m.invited_at
+    null as avatar_url, m.role, m.group_ids, 'invited' as status, null::timestamptz as joined_at, m.invited_at,
+    m.access_ends_at, false as linked, '{}'::uuid[] as linked_group_ids
   from invites m where m.org_id = ${orgId}`;
 
 export const findMember = (ctx, userId) => firstOf(ctx.db, sql`${members(ctx)} and m.user_id = ${userId}`);
@@ -72,3 +78,11 @@ export const updateMembership = ({ db, orgId }, userId, changes) =>
     .where('orgId', '=', orgId)
     .where('userId', '=', userId)
     .execute();
+
+export const listAdminIds = async ({ db, orgId, now }) =>
+  (
+    await rowsOf(
+      db,
+      sql`select m.user_id from memberships m where m.org_id = ${orgId} and m.role = 'admin' and ${isActive(now)}`,
+    )
+  ).map(({ userId }) => userId);

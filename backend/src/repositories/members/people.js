@@ -5,6 +5,9 @@ import { andIf, anyOf, holdsWords, rowsOf } from '../shared/sql.js';
 export const isActive = (now) =>
   sql`(m.status = 'active' and (m.access_ends_at is null or m.access_ends_at > ${now}))`;
 
+/** Whether a row of group_members holds at `now`. Those that a link made can lapse. */
+export const isPlaced = (now) => sql`(ends_at is null or ends_at > ${now})`;
+
 /** The membership aliased `m` as others see it. Someone who has left has no name or picture. */
 export const personJson = (now) => sql`case when ${isActive(now)}
   then json_build_object('userId', m.user_id, 'displayName', m.display_name, 'avatarUrl', m.avatar_url,

@@ -1,12 +1,12 @@
 import { found, Refusal } from '#core/errors.js';
-import { newId } from '#core/ids.js';
-import { deleteInvite, touchInvite, upsertInvite } from '#repositories/members/invites.js';
+
+import { deleteInvite, touchInvite, upsertInvites } from '#repositories/members/invites.js';
 import { findInvitee, findMemberByEmail } from '#repositories/members/memberships.js';
 import { countAttempt } from '../shared/attempts.js';
 import { audit } from '../shared/audit.js';
 import { createOnce } from '../shared/createOnce.js';
 import { announceMemberChange, presentMember } from './members.js';
-import { checkGroupsFor } from './roster.js';
+import { checkAccessEnd, checkGroupsFor } from './roster.js';
 
 const MAILS_PER_INVITE = 10;
 
@@ -18,7 +18,7 @@ async function mailInvite(ctx, inviteId) {
 
 /** Stores and mails an invite. Whether the address has an account is not even looked up. */
 export async function issueInvite(ctx, offer) {
-  const { id } = await upsertInvite(ctx, { ...offer, id: newId() });
+  const [id] = await upsertInvites(ctx, [offer]);
   await mailInvite(ctx, id);
   await audit(ctx, 'invite.sent', id, { role: offer.role, groupIds: offer.groupIds });
 }
@@ -26,6 +26,7 @@ export async function issueInvite(ctx, offer) {
 export async function invite(ctx, { clientId, ...offer }) {
   if (await findMemberByEmail(ctx, offer.email)) throw new Refusal('ALREADY_MEMBER');
   await checkGroupsFor(ctx, offer.role, offer.groupIds);
+  checkAccessEnd(ctx, offer);
   await createOnce(ctx, 'invite', clientId, () => issueInvite(ctx, offer));
   return presentMember(found(await findInvitee(ctx, offer.email)));
 }

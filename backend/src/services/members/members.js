@@ -11,10 +11,11 @@ import {
   listRoster,
   updateMembership,
 } from '#repositories/members/memberships.js';
+import { setBarred } from '../partners/linkedRoster.js';
 import { audit } from '../shared/audit.js';
 import { callHooks } from '../shared/hooks.js';
 import { announceChange } from '../shared/notify.js';
-import { checkGroupsFor, lockRoster, rosterChanged } from './roster.js';
+import { checkAccessEnd, checkGroupsFor, lockRoster, rosterChanged } from './roster.js';
 
 export const presentMember = ({ key, sortName, ...member }) => member;
 
@@ -33,27 +34,52 @@ export const getMember = async (ctx, userId) => presentMember(found(await findMe
 
 const isActiveAdmin = ({ role, status }) => isAdmin(role) && status === 'active';
 
-/** Someone who becomes a partner keeps only their partner groups. */
-async function groupsKept(ctx, member, role) {
-  if (!isPartner(role)) return member.groupIds;
-  return (await findGroups(ctx, member.groupIds))
-    .filter(({ kind }) => kind === 'partner')
-    .map(({ id }) => id);
+/** The groups that are the admin's to decide: not those from links, and for a partner only partner groups. */
+async function ownGroupIds(ctx, member, { role, groupIds }) {
+  const ids = (groupIds ?? member.groupIds).filter((id) => !member.linkedGroupIds.includes(id));
+  if (groupIds || !isPartner(role)) return ids;
+  return (await findGroups(ctx, ids)).filter(({ kind }) => kind === 'partner').map(({ id }) => id);
+}
+
+/** An end date goes with the partner role, and with a reactivation after it has passed. */
+function accessEndAfter(ctx, member, { role, status, accessEndsAt }) {
+  if (accessEndsAt !== undefined) return accessEndsAt;
+  const reactivated = status === 'active' && member.accessEndsAt <= ctx.now;
+  return isPartner(role) && !reactivated ? member.accessEndsAt : null;
+}
+
+async function changeOwnMember(ctx, member, changes) {
+  const { userId } = member;
+  const { role, status } = { ...member, ...changes };
+  if (isActiveAdmin(member) && !isActiveAdmin({ role, status }) && !(await hasOtherAdmin(ctx, userId))) {
+    throw new Refusal('LAST_ADMIN');
+  }
+  const groupIds = await ownGroupIds(ctx, member, { ...changes, role });
+  await checkGroupsFor(ctx, role, groupIds);
+  checkAccessEnd(ctx, { ...changes, role });
+  await updateMembership(ctx, userId, {
+    role,
+    status,
+    accessEndsAt: accessEndAfter(ctx, member, { ...changes, role }),
+  });
+  await placeInGroups(ctx, [{ userId, groupIds }]);
+  await rosterChanged(ctx, [userId]);
+}
+
+/** Links fix the role, groups and end of someone who came by them. The host can only bar them, or lift that. */
+async function changeLinkedMember(ctx, member, { role = member.role, groupIds = [], accessEndsAt, status }) {
+  const addsGroups = groupIds.some((id) => !member.groupIds.includes(id));
+  if (role !== member.role || addsGroups || accessEndsAt !== undefined) throw new Refusal('MEMBER_IS_LINKED');
+  if (status) await setBarred(ctx, member.userId, status === 'deactivated');
+  if (status && (await findMember(ctx, member.userId))?.status !== status)
+    throw new Refusal('MEMBER_IS_LINKED');
 }
 
 export async function changeMember(ctx, userId, changes) {
   await lockRoster(ctx);
   const member = await getMember(ctx, userId);
-  const { role, status } = { ...member, ...changes };
-  if (isActiveAdmin(member) && !isActiveAdmin({ role, status }) && !(await hasOtherAdmin(ctx, userId))) {
-    throw new Refusal('LAST_ADMIN');
-  }
-  const groupIds = changes.groupIds ?? (await groupsKept(ctx, member, role));
-  await checkGroupsFor(ctx, role, groupIds);
-  await updateMembership(ctx, userId, { role, status: changes.status });
-  await placeInGroups(ctx, [{ userId, groupIds }]);
+  await (member.linked ? changeLinkedMember : changeOwnMember)(ctx, member, changes);
   await audit(ctx, 'member.changed', userId, changes);
-  await rosterChanged(ctx, [userId]);
   announceMemberChange(ctx, userId);
   return getMember(ctx, userId);
 }

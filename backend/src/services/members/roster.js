@@ -5,12 +5,19 @@ import { profileCopy } from '#repositories/accounts/users.js';
 import { placeInGroups } from '#repositories/members/groupMembers.js';
 import { findGroups } from '#repositories/members/groups.js';
 import { upsertMembership } from '#repositories/members/memberships.js';
+import { listHostIds } from '#repositories/partners/links.js';
 import { lockExclusively, lockShared } from '#repositories/shared/locks.js';
 import { callHooks } from '../shared/hooks.js';
 import { refreshSockets } from '../shared/notify.js';
 
-/** Taken before any change to roles, groups or who is in them, so that such changes take turns. */
-export const lockRoster = (ctx) => lockExclusively(ctx.db, `roster:${ctx.orgId}`);
+/**
+ * Taken before any change to roles, groups or who is in them, so that such changes take turns. A change carries over
+ * to the hosts of linked groups, so theirs are locked too, in one order for all to rule out a deadlock.
+ */
+export async function lockRoster(ctx, otherOrgIds = []) {
+  const orgIds = new Set([ctx.orgId, ...otherOrgIds, ...(await listHostIds(ctx))]);
+  for (const orgId of [...orgIds].sort()) await lockExclusively(ctx.db, `roster:${orgId}`);
+}
 
 /** Keeps the roster from changing until the transaction ends, for work that copies from it. Take it first. */
 export const holdRoster = (ctx) => lockShared(ctx.db, `roster:${ctx.orgId}`);
@@ -31,8 +38,17 @@ export async function checkGroupsFor(ctx, role, groupIds) {
   }
 }
 
+export function checkFuture(ctx, field, time) {
+  if (time && new Date(time) <= ctx.now) throw invalid({ [field]: problem('partners:endInPast') });
+}
+
+export function checkAccessEnd(ctx, { role, accessEndsAt }) {
+  if (accessEndsAt && !isPartner(role)) throw invalid({ accessEndsAt: problem('partners:endForPartners') });
+  checkFuture(ctx, 'accessEndsAt', accessEndsAt);
+}
+
 /** Makes a user an active member in their own right. */
-export async function admit(ctx, user, { role, groupIds }) {
+export async function admit(ctx, user, { role, groupIds, accessEndsAt = null }) {
   await lockRoster(ctx);
   await upsertMembership(ctx, {
     userId: user.id,
@@ -40,7 +56,8 @@ export async function admit(ctx, user, { role, groupIds }) {
     ...profileCopy(user),
     role,
     status: 'active',
-    accessEndsAt: null,
+    accessEndsAt,
+    linked: false,
     joinedAt: ctx.now,
   });
   await placeInGroups(ctx, [{ userId: user.id, groupIds }]);

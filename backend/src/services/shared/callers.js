@@ -1,3 +1,4 @@
+import { isPartner } from '#domain/roles.js';
 import { ID_PATTERN } from '#domain/schemas/common.js';
 import { Refusal } from '#core/errors.js';
 import { requireAccess, requireOperator, toActor } from '#policies/actors.js';
@@ -7,6 +8,7 @@ import {
   findSessionMembership,
   listActiveMemberships,
 } from '#repositories/members/actors.js';
+import { updateMembership } from '#repositories/members/memberships.js';
 import { acrossOrganizations, inOrganization } from './context.js';
 
 // A caller is `{ identity, orgId, languages }`: who a request or socket event comes from.
@@ -23,6 +25,16 @@ function asUser(runtime, caller, access, work, options) {
   return acrossOrganizations(runtime, authorized, options);
 }
 
+const ACTIVITY_PRECISION_MS = 5 * 60_000;
+
+/** In a transaction of its own, since the request's may be read-only. */
+function noteActivity({ runtime, orgId, now, afterCommit }, { userId, lastActiveAt }) {
+  if (now - lastActiveAt < ACTIVITY_PRECISION_MS) return;
+  afterCommit(() =>
+    inOrganization(runtime, orgId, (ctx) => updateMembership(ctx, userId, { lastActiveAt: now })),
+  );
+}
+
 function asMember(runtime, caller, access, work, options) {
   if (!ID_PATTERN.test(caller.orgId)) throw new Refusal('NO_ACTIVE_MEMBERSHIP');
   const authorized = async (ctx) => {
@@ -32,6 +44,7 @@ function asMember(runtime, caller, access, work, options) {
     const actor = toActor(membership);
     caller.languages = [actor.language, actor.organization.defaultLanguage];
     requireAccess(actor, access);
+    if (isPartner(actor.role)) noteActivity(ctx, membership);
     return work({ ...ctx, actor });
   };
   return inOrganization(runtime, caller.orgId, authorized, options);

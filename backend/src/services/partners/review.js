@@ -1,0 +1,84 @@
+import { ITEM_KINDS } from '#domain/items.js';
+import { isPartner } from '#domain/roles.js';
+import { csvDownload } from '#core/csv.js';
+import { found, notFound } from '#core/errors.js';
+import { allItems, readCursor, toPage } from '#core/paging.js';
+import { wordingFor } from '#core/wording.js';
+import { knownPeopleScope } from '#policies/people.js';
+import { listSourceNames } from '#repositories/partners/links.js';
+import * as review from '#repositories/partners/review.js';
+import { findPeople } from '../members/people.js';
+import { audit } from '../shared/audit.js';
+import { loadActor } from '../shared/callers.js';
+import { switchScope } from '../shared/context.js';
+
+const EXPORT_PAGE = 20;
+
+export async function listPartners(ctx, { q, userId, cursor, limit }) {
+  const rows = await review.listPartners(ctx, {
+    q,
+    userId,
+    after: readCursor(cursor, 'text', 'id'),
+    limit: limit + 1,
+  });
+  return toPage(
+    rows,
+    limit,
+    (row) => [row.sortName, row.userId],
+    ({ sortName, ...partner }) => partner,
+  );
+}
+
+/** The partner as an actor, so that a review runs through the policies that serve them. */
+async function loadPartner(ctx, userId) {
+  const actor = await loadActor(ctx, userId);
+  if (!isPartner(actor?.role)) throw notFound();
+  return actor;
+}
+
+async function withAccess(ctx, partner) {
+  const actor = await loadPartner(ctx, partner.userId);
+  return {
+    ...partner,
+    sources: await switchScope(ctx, null, (across) => listSourceNames(across, ctx.orgId, actor.userId)),
+    knownPeople: await review.countOthersInScope(ctx, actor.userId, knownPeopleScope(actor)),
+    readable: await review.countReadableItems(ctx.db, actor, ITEM_KINDS),
+  };
+}
+
+export const reviewPartner = async (ctx, userId) =>
+  withAccess(ctx, found((await listPartners(ctx, { userId, limit: 1 })).items[0]));
+
+export const listKnownPeople = async (ctx, userId, page) =>
+  findPeople({ ...ctx, actor: await loadPartner(ctx, userId) }, page);
+
+async function reviewPage(ctx, cursor) {
+  const page = await listPartners(ctx, { cursor, limit: EXPORT_PAGE });
+  const items = [];
+  for (const partner of page.items) items.push(await withAccess(ctx, partner));
+  return { ...page, items };
+}
+
+export async function exportReview({ actor, transact }) {
+  await transact((ctx) => audit(ctx, 'partners.reviewExported', ctx.orgId));
+  const t = wordingFor(actor.language, actor.organization.defaultLanguage);
+  const word = (key) => t(`partners:review.${key}`);
+
+  async function* rows() {
+    for await (const partner of allItems((cursor) =>
+      transact((ctx) => reviewPage(ctx, cursor), { readOnly: true }),
+    )) {
+      yield [
+        partner.displayName,
+        partner.groups.map(({ name }) => name).join(' | '),
+        [...(partner.linked ? [] : [word('invited')]), ...partner.sources].join(' | '),
+        partner.accessEndsAt,
+        partner.lastActiveAt,
+        partner.knownPeople,
+        ...ITEM_KINDS.map((kind) => partner.readable[kind]),
+      ];
+    }
+  }
+  const header = ['name', 'groups', 'source', 'endsAt', 'lastActiveAt', 'people', ...ITEM_KINDS].map(word);
+  return csvDownload({ name: word('file'), language: actor.language, header, rows: rows() });
+}

@@ -1,0 +1,6 @@
+export default {
+  LINK_CODE_INVALID: 400,
+  LINK_ENDED: 409,
+  ALREADY_LINKED: 409,
+  MEMBER_IS_LINKED: 409,
+};

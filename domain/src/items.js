@@ -1,0 +1,1 @@
+export const ITEM_KINDS = ['task', 'article', 'form', 'post', 'document'];
