@@ -9,6 +9,7 @@ const named = (actor, column, condition) => sql`exists (select from audience_row
 /** Conditions on the item whose id is in `column`, such as `'t.id'`. */
 export const readableBy = (actor, column) => named(actor, column, sql`true`);
 export const addressedTo = (actor, column) => named(actor, column, sql`not a.is_owner`);
+export const ownedBy = (actor, column) => named(actor, column, sql`a.is_owner`);
 
 const OWNERSHIPS = { reader: [false], owner: [true], any: [false, true] };
 
