@@ -2,20 +2,33 @@ import PgBoss from 'pg-boss';
 
 const RETRIES = { retryLimit: 12, retryDelay: 2, retryBackoff: true };
 
-/** Opens the queue, with `definitions` of `{ name, run(runtime, data), cron?, options? }`. */
-export async function openJobs({ pool, definitions, log }) {
-  const boss = new PgBoss({
-    db: { executeSql: (text, values) => pool.query(text, values) },
-    archiveCompletedAfterSeconds: 3600,
-    deleteAfterDays: 1,
-  });
-  boss.on('error', (err) => log.error({ err }, 'job queue failed'));
+async function install(boss, definitions) {
   await boss.start();
-
   const known = new Set((await boss.getQueues()).map((queue) => queue.name));
   for (const { name, cron, options } of definitions) {
     await boss[known.has(name) ? 'updateQueue' : 'createQueue'](name, { ...RETRIES, ...options });
     if (cron) await boss.schedule(name, cron);
+  }
+}
+
+/** Opens the queue, with `definitions` of `{ name, run(runtime, data), cron?, options? }`. */
+export async function openJobs({ pool, definitions, log }) {
+  // pg-boss's own lock does not keep two first starts apart, so it is set up through a connection that holds ours.
+  const installer = await pool.connect();
+  let through = installer;
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => through.query(text, values) },
+    archiveCompletedAfterSeconds: 3600,
+    deleteAfterDays: 1,
+  });
+  boss.on('error', (err) => log.error({ err }, 'job queue failed'));
+  try {
+    await installer.query(`SELECT pg_advisory_lock(hashtext('crewline jobs'))`);
+    await install(boss, definitions);
+  } finally {
+    through = pool;
+    // Closing the connection frees the lock.
+    installer.release(true);
   }
 
   const workers = new Map();

@@ -1,4 +1,5 @@
 import { Server } from 'socket.io';
+import { LIMITS } from '#domain/limits.js';
 import { text } from '#domain/schemas/common.js';
 import { yup } from '#domain/validation.js';
 import { asRefusal, refusalEnvelope, successEnvelope } from '#core/envelope.js';
@@ -8,7 +9,6 @@ import { validate } from '#core/validate.js';
 import { asCaller } from '#services/shared/callers.js';
 import { createRoomKeeper } from './access.js';
 
-const MAX_EVENT_BYTES = 256 * 1024;
 const renewalSchema = yup.object({ token: text(2000).required() });
 
 /**
@@ -21,7 +21,7 @@ export async function startRealtime(runtime, httpServer) {
   const { corsOrigins } = runtime.config;
   const io = new Server(httpServer, {
     serveClient: false,
-    maxHttpBufferSize: MAX_EVENT_BYTES,
+    maxHttpBufferSize: LIMITS.requestBytes,
     ...(corsOrigins.length > 0 && { cors: { origin: corsOrigins } }),
   });
   const keeper = createRoomKeeper(runtime, io);

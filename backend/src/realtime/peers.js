@@ -11,7 +11,7 @@ export function shareWithPeers({ database, log }, io, local) {
   const notifications = database.openNotifications({
     onError,
     // Events and changes of access may have been missed. Clients come back, are checked again and catch up.
-    onRelisten: () => io.engine.close(),
+    onRelisten: () => io.sockets.sockets.forEach((socket) => socket.conn.close()),
   });
   io.adapter(createAdapter(notifications, { errorHandler: onError }));
   io.on('peer:events', (events) => JSON.parse(events).forEach((call) => local.emit(...call)));
