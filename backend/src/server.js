@@ -1,6 +1,5 @@
-import { join } from 'node:path';
-import { createDiskStorage } from '#adapters/diskStorage.js';
 import { createMail } from '#adapters/mail.js';
+import { openStorage } from '#adapters/storage.js';
 import { createAccessTokens } from '#core/accessTokens.js';
 import { lockDataDir } from '#core/dataDir.js';
 import { serveSnapshots } from '#core/database/embedded/snapshots.js';
@@ -8,7 +7,6 @@ import { openDatabase } from '#core/database/index.js';
 import { prepareRestrictedRole } from '#core/database/restrictedRole.js';
 import { openJobs } from '#core/jobs.js';
 import { createLogger } from '#core/logging.js';
-import { collectFolder } from '#core/modules.js';
 import { createRateLimit } from '#core/rateLimit.js';
 import { issueSetupLink } from '#services/accounts/organizations.js';
 import { resumeJobs } from '#services/operations/upkeep.js';
@@ -16,6 +14,7 @@ import { loadHooks } from '#services/shared/hooks.js';
 import { installationSecret } from '#services/shared/installationSecret.js';
 import { createApp } from './api/app.js';
 import { startRealtime } from './realtime/index.js';
+import { loadJobs } from './workers/index.js';
 
 // A whole store or hospital signs in from one address.
 const USERS_PER_ADDRESS = 10;
@@ -29,7 +28,7 @@ async function openRuntime(config, options, closers) {
     now: options.now ?? (() => new Date()),
     hooks: await loadHooks(),
     mail: createMail(config),
-    storage: createDiskStorage(join(config.dataDir, 'files')),
+    storage: await openStorage(config),
     limitUser: createRateLimit(config.rateLimitPerMinute),
     limitAddress: createRateLimit(config.rateLimitPerMinute * USERS_PER_ADDRESS),
   };
@@ -40,8 +39,7 @@ async function openRuntime(config, options, closers) {
   const { pool, needsRestrictedRole, directory } = runtime.database;
   if (directory) closers.push(await serveSnapshots({ dataDir: config.dataDir, directory, pool, log }));
 
-  const definitions = await collectFolder(new URL('workers/jobs/', import.meta.url));
-  runtime.jobs = await openJobs({ pool, definitions, log });
+  runtime.jobs = await openJobs({ pool, definitions: await loadJobs(), log });
   closers.push(runtime.jobs.stop);
   await resumeJobs(runtime);
 

@@ -12,24 +12,33 @@ const VERSION = 1;
 const NEWLINE = 0x0a;
 const chunkSize = 256 * 1024;
 
-async function* framed(records) {
-  yield `${JSON.stringify({ format: FORMAT, version: VERSION, createdAt: new Date() })}\n`;
-  let count = 0;
-  for await (const record of records) {
-    count += 1;
-    yield `${JSON.stringify(record)}\n`;
-  }
-  yield `${JSON.stringify({ end: count })}\n`;
-}
-
-/** The file appears under its name only once it is whole and on disk. */
-export async function writeArchive(path, records) {
+/** Writes the records that `fill(append)` appends. The file gets its name only once it is whole and on disk. */
+export async function writeArchive(path, fill) {
   const partial = `${path}.${process.pid}.partial`;
+  const gzip = createGzip({ level: 1, chunkSize });
+  const stored = pipeline(gzip, createWriteStream(partial, { flags: 'wx', mode: 0o600, flush: true }));
+  let count = -1;
+
+  function append(record) {
+    count += 1;
+    // If the file fails, a write that is waiting for room never calls back.
+    return Promise.race([
+      stored,
+      new Promise((resolve) => gzip.write(`${JSON.stringify(record)}\n`, resolve)),
+    ]);
+  }
+
   try {
-    const file = createWriteStream(partial, { flags: 'wx', mode: 0o600, flush: true });
-    await pipeline(framed(records), createGzip({ level: 1, chunkSize }), file);
+    await append({ format: FORMAT, version: VERSION, createdAt: new Date() });
+    const result = await fill(append);
+    await append({ end: count });
+    gzip.end();
+    await stored;
     await rename(partial, path);
+    return result;
   } finally {
+    gzip.destroy();
+    await stored.catch(() => {});
     await rm(partial, { force: true });
   }
 }

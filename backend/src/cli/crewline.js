@@ -5,6 +5,11 @@ import { parseArgs } from 'node:util';
 const COMMANDS = {
   start: { about: 'Start the server, and print the set-up link on the first start' },
   demo: { about: 'Start with sample organizations in ./data-demo, and print their sign-ins' },
+  backup: {
+    operand: '<file>',
+    about: 'Write the database and files to one archive. The server may be running',
+  },
+  restore: { operand: '<file>', about: 'Load an archive into an installation that holds no data' },
 };
 
 const usage = (name) => [name, COMMANDS[name].operand].filter(Boolean).join(' ');

@@ -1,14 +1,12 @@
-import { beginAcrossOrganizations, listTables } from './tables.js';
+import { listTables, prepareBulkWork } from './tables.js';
 
 // What a server writes before anyone has set it up.
 const NOT_DATA = ['pgboss.job', 'public.secrets', 'public.link_tokens', 'public.attempt_counts'];
 
 export async function holdsData(client) {
-  await beginAcrossOrganizations(client, 'READ ONLY');
   const tables = (await listTables(client)).filter(({ name }) => !NOT_DATA.includes(name));
   const checks = ['false', ...tables.map(({ name }) => `EXISTS (SELECT FROM ${name})`)];
   const { rows } = await client.query(`SELECT ${checks.join(' OR ')} AS found`);
-  await client.query('COMMIT');
   return rows[0].found;
 }
 
@@ -42,9 +40,9 @@ function insertRows(client, table, { columns, rows }) {
   );
 }
 
-/** Replaces the database's content with that of dumpDatabase's records: all of it, or none. */
+/** Replaces the database's content with that of dumpDatabase's records. */
 export async function loadDatabase(client, records) {
-  await beginAcrossOrganizations(client);
+  await prepareBulkWork(client);
   const tables = new Map((await listTables(client)).map((table) => [table.name, table]));
   const guards = await listGuards(client);
   for (const guard of guards) await client.query(guard.off);
@@ -59,5 +57,4 @@ export async function loadDatabase(client, records) {
   // Statistics come first, because checking the foreign keys is a join of whole tables.
   await client.query(`ANALYZE ${[...tables.keys()]}`);
   for (const guard of guards) await client.query(guard.on);
-  await client.query('COMMIT');
 }

@@ -26,8 +26,8 @@ export async function appliedMigrations(client) {
   return applied.rows.map(({ name }) => name);
 }
 
-/** Begins a transaction that sees every organization, and in which values have one text form on both engines. */
-export const beginAcrossOrganizations = (client, mode = '') =>
-  client.query(`BEGIN ${mode};
-    SET LOCAL crewline.all_orgs = 'on'; SET LOCAL DateStyle = 'ISO'; SET LOCAL IntervalStyle = 'postgres';
-    SET LOCAL TimeZone = 'UTC'; SET LOCAL statement_timeout = 0; SET LOCAL idle_in_transaction_session_timeout = 0`);
+/** Gives values one text form on both engines, and lets the transaction take as long as it needs. */
+export const prepareBulkWork = (client) =>
+  client.query(`
+    SET LOCAL DateStyle = 'ISO'; SET LOCAL IntervalStyle = 'postgres'; SET LOCAL TimeZone = 'UTC';
+    SET LOCAL statement_timeout = 0; SET LOCAL idle_in_transaction_session_timeout = 0`);

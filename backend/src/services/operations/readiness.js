@@ -1,11 +1,17 @@
 import { ping } from '#repositories/operations/upkeep.js';
 
 const PROBE_LIMIT_MS = 5000;
+const PROBE_KEY = 'readiness-probe';
+
+async function writeAndRemove(storage) {
+  await storage.put(PROBE_KEY, Buffer.from('ready'));
+  await storage.remove(PROBE_KEY);
+}
 
 // Without database or files a server should get no traffic. Mail waits in its queue, so the rest goes on without it.
 const PARTS = {
   database: { essential: true, freshMs: 0, probe: ({ database }) => ping(database.pool) },
-  files: { essential: true, freshMs: 2000, probe: ({ storage }) => storage?.check() },
+  files: { essential: true, freshMs: 2000, probe: ({ storage }) => writeAndRemove(storage) },
   mail: { essential: false, freshMs: 10_000, probe: ({ mail }) => mail.check() },
 };
 

@@ -55,7 +55,7 @@ export async function serveSnapshots({ dataDir, directory, pool, log }) {
 
 const PICK_UP_LIMIT_MS = 15_000;
 
-/** Asks the running server for a copy of its database. Gives `{ directory, remove }`, or null if none is running. */
+/** Asks the running server for a copy of its database. Gives `{ directory, release }`, or null if none is running. */
 export async function requestSnapshot(dataDir) {
   if (!(await isDataDirInUse(dataDir))) return null;
   const base = join(folderIn(dataDir), randomUUID());
@@ -75,7 +75,7 @@ export async function requestSnapshot(dataDir) {
       }
       await delay(50);
     }
-    return { directory: `${base}.ready`, remove: () => remove(`${base}.ready`) };
+    return { directory: `${base}.ready`, release: () => remove(`${base}.ready`) };
   } finally {
     await Promise.all([remove(`${base}.wanted`), remove(`${base}.failed`)]);
   }
