@@ -1,0 +1,95 @@
+import { LIMITS } from '../limits.js';
+import { canonicalLanguage } from '../languages.js';
+import { problem, yup } from '../validation.js';
+import {
+  attachment,
+  attachments,
+  audience,
+  choice,
+  clientId,
+  ids,
+  instant,
+  languageTag,
+  text,
+  verbatim,
+} from './common.js';
+
+export const ARTICLE_STATUSES = ['draft', 'scheduled', 'published', 'archived'];
+
+export const NEWS_LIMITS = {
+  body: 40_000,
+  // A translation is often longer than its original.
+  translatedBody: 60_000,
+  inlineImages: 50,
+  xliffBytes: 1024 * 1024,
+};
+
+export const counter = () =>
+  yup
+    .number()
+    .integer()
+    .min(0)
+    .max(2 ** 31 - 1);
+
+/** `version` is the one that was edited (0 for a new translation), `sourceRevision` the original that was seen. */
+export const translationSchema = yup.object({
+  title: text(LIMITS.title).required(),
+  body: verbatim(NEWS_LIMITS.translatedBody).default(''),
+  version: counter(),
+  sourceRevision: counter(),
+});
+
+function checkTags(map) {
+  const tags = Object.keys(map ?? {});
+  if (tags.length > LIMITS.translations) {
+    return this.createError({ message: problem('validation:maxItems', { max: LIMITS.translations }) });
+  }
+  const canonical = tags.map(canonicalLanguage);
+  const bad = tags.find((_, index) => !canonical[index] || canonical.indexOf(canonical[index]) < index);
+  const message = problem('news:problem.languageTag', { tag: bad?.slice(0, 40) });
+  return bad === undefined || this.createError({ message });
+}
+
+/** Translations by language tag. Null removes one. */
+const translations = () =>
+  yup.lazy((map) => {
+    const tags = Object.keys(map ?? {}).slice(0, LIMITS.translations + 1);
+    const entry = translationSchema.nullable();
+    return yup
+      .object(Object.fromEntries(tags.map((tag) => [tag, entry])))
+      .default(undefined)
+      .test('tags', checkTags);
+  });
+
+const articleFields = {
+  body: verbatim(NEWS_LIMITS.body),
+  language: languageTag(),
+  translations: translations(),
+  pinned: yup.boolean(),
+  requiresAck: yup.boolean(),
+  audience: audience(),
+  coOwnerIds: ids(LIMITS.coOwners),
+  status: choice(ARTICLE_STATUSES),
+  publishAt: instant().nullable(),
+  cover: attachment().nullable(),
+  attachments: attachments(),
+};
+
+export const newArticleSchema = yup.object({
+  ...articleFields,
+  title: text(LIMITS.title).required(),
+  clientId: clientId(),
+});
+
+export const articleChangesSchema = yup.object({
+  ...articleFields,
+  title: text(LIMITS.title).notBlank(),
+  version: counter(),
+  material: yup.boolean(),
+});
+
+/** What the reader had before them. By default: the current revision, in their language. */
+export const acknowledgementSchema = yup.object({
+  revision: counter(),
+  language: languageTag(),
+});
