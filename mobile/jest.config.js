@@ -11,6 +11,7 @@ const TRANSFORMED = [
   '@gorhom',
   '@hookform',
   '@reduxjs',
+  '@sentry/react-native',
   '@shopify',
   'immer',
   'lucide-react-native',

@@ -37,10 +37,10 @@ test('a first start asks for the server, and a sign-in puts its tokens in the se
   await seeOrganization('Nordmarkt');
 
   const { accessToken, refreshToken } = JSON.parse(device.secrets.get('crewline.credentials'));
-  const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-  expect(stored).toContain(mia.id);
-  expect(stored).not.toContain(accessToken);
-  expect(stored).not.toContain(refreshToken);
+  const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  await waitFor(async () => expect(await stored()).toContain(mia.id));
+  expect(await stored()).not.toContain(accessToken);
+  expect(await stored()).not.toContain(refreshToken);
 });
 
 test('an invitation opens a new phone: it asks about the server, then takes a name and a password', async () => {

@@ -1,11 +1,10 @@
 import { scrubEvent } from '@/utils/scrubEvent';
 
-const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
-
 let sentry = null;
 
 /** Without a DSN, Sentry's code is never loaded and nothing is sent. */
 export async function startCrashReports() {
+  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
   if (!dsn) return;
   sentry = await import('@sentry/react-native');
   sentry.init({

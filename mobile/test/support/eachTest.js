@@ -20,5 +20,11 @@ for (const level of ['error', 'warn']) {
   };
 }
 
+// A retry or a cache's expiry that is still pending must not keep jest from ending.
+for (const name of ['setTimeout', 'setInterval']) {
+  const start = globalThis[name];
+  globalThis[name] = Object.assign((...args) => start(...args).unref(), start);
+}
+
 afterEach(resetDevice);
 afterAll(() => world.closeSockets());

@@ -1,5 +1,4 @@
 import Send from 'lucide-react-native/icons/send';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { signInSchema } from '#domain/schemas/accounts.js';
 import { useSelector } from 'react-redux';
@@ -24,7 +23,7 @@ export function SignInScreen({ navigation }) {
     navigation.navigate('RequestLink', { purpose, email: form.getValues('email') });
 
   return (
-    <AuthPage icon={UsersRound} title={t('signIn.title')} subtitle={t('signIn.subtitle')}>
+    <AuthPage title={t('signIn.title')} subtitle={t('signIn.subtitle')}>
       <OfflineBanner />
       {endedBecause ? <Banner tone="warning" message={endedBecause} /> : null}
       <EmailField form={form} />

@@ -1,0 +1,1 @@
+export { default as appMark } from '../../assets/mark.png';
