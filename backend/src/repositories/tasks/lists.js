@@ -1,0 +1,61 @@
+import { sql } from 'kysely';
+import { feedOf, readableBy } from '../items/access.js';
+import { itemColumns } from '../items/items.js';
+import { andIf, firstOf, rowsOf } from '../shared/sql.js';
+
+/** Stands for "no deadline" in a cursor, as it sorts last too. */
+export const NEVER = '9999-12-31T23:59:59.999Z';
+
+const columns = (
+  ctx,
+) => sql`t.*, ${itemColumns(ctx)}, a.user_id, a.due_at as own_due_at, a.done_at, a.withdrawn_at,
+  a.counted, a.checked_ids, a.response_id, a.reopened_at, a.reopen_reason`;
+
+const own = ({ orgId, actor }) =>
+  sql`a.org_id = ${orgId} and a.user_id = ${actor.userId} and a.withdrawn_at is null`;
+
+// A subquery and not a join, so that every plan starts from the person's own few rows.
+const stillToDo = sql`a.done_at is null and (select status = 'sent' from tasks where id = a.task_id)`;
+
+function inState({ now }, state, after) {
+  if (state === 'done') {
+    return sql`a.done_at is not null ${andIf(after, ([time, id]) => sql`(a.done_at, a.task_id) < (${time}, ${id})`)}`;
+  }
+  return sql`${state === 'open' ? sql`(a.due_at is null or a.due_at >= ${now})` : sql`a.due_at < ${now}`}
+    ${andIf(after, ([time, id]) => sql`(coalesce(a.due_at, ${NEVER}), a.task_id) > (${time}, ${id})`)} and ${stillToDo}`;
+}
+
+/** The actor's assignments in a state: the nearest deadline first, or the latest completion. */
+export function listAssigned(ctx, { state, after, limit }) {
+  const order = state === 'done' ? sql`a.done_at desc, a.task_id desc` : sql`a.done_at, a.due_at, a.task_id`;
+  return rowsOf(
+    ctx.db,
+    sql`select ${columns(ctx)} from (
+          select * from assignments a where ${own(ctx)} and ${inState(ctx, state, after)}
+            and (select ${readableBy(ctx.actor, 'task_id')})
+          order by ${order} limit ${limit}) a
+        join tasks t on t.id = a.task_id join items i on i.id = a.task_id order by ${order}`,
+  );
+}
+
+const wasSent = sql`(select repeat is null and status in ('sent', 'closed') from tasks where id = a.item_id)`;
+
+/** Newest first: those that the actor owns (`owned` is 'sent' or 'planned'), or else owns or was assigned. */
+export function listByDate(ctx, { owned, after, limit }) {
+  const { actor } = ctx;
+  const where =
+    { sent: wasSent, planned: sql`not ${wasSent}` }[owned] ??
+    sql`(a.is_owner or (select withdrawn_at is null from assignments
+      where task_id = a.item_id and user_id = ${actor.userId}))`;
+  const feed = feedOf(actor, { kind: 'task', as: owned ? 'owner' : 'any', before: after, limit, where });
+  return rowsOf(
+    ctx.db,
+    sql`select ${columns(ctx)}, feed.listed_at from ${feed} feed
+        join tasks t on t.id = feed.item_id join items i on i.id = feed.item_id
+        left join assignments a on a.task_id = feed.item_id and a.user_id = ${actor.userId}
+        order by feed.listed_at desc, feed.item_id desc`,
+  );
+}
+
+export const countToDo = async (ctx) =>
+  (await firstOf(ctx.db, sql`select count(*) from assignments a where ${own(ctx)} and ${stillToDo}`)).count;

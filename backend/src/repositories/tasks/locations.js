@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+import { inGroups, personOf } from '../members/people.js';
+import { anyOf, rowsOf } from '../shared/sql.js';
+import { unfinished } from './assignments.js';
+import { among } from './placements.js';
+
+/** Whether the location aliased `l` lies in a scope from policies/people.js. */
+export const locationInScope = (scope) =>
+  scope.everyone ? sql`true` : sql`l.path && ${scope.groupIds}::uuid[]`;
+
+export const findLocations = (ctx, taskId, ids) =>
+  rowsOf(
+    ctx.db,
+    sql`select l.*, g.name, ${personOf(ctx, 'first.user_id')} as done_by
+        from task_locations l join groups g on g.id = l.location_id, lateral (select l.answered_by[1] as user_id) first
+        where l.task_id = ${taskId} and l.location_id = ${anyOf(ids)} order by g.sort_name, g.id`,
+  );
+
+export const answerForLocation = ({ db, now }, { taskId, locationId }, userId) =>
+  sql`update task_locations set done_at = coalesce(done_at, ${now}), answered_by = answered_by || ${userId}::uuid
+      where task_id = ${taskId} and location_id = ${locationId}`.execute(db);
+
+/** Completes the assignments whose locations are all settled, among `who` or at `who.locationId`. Returns whose. */
+export async function settleAssignments({ db, orgId }, taskId, who) {
+  const settledAt = sql`(select max(l.done_at) from task_locations l
+    where l.task_id = ${taskId} and l.location_id = any(a.location_ids) having bool_and(l.done_at is not null))`;
+  const rows = await rowsOf(
+    db,
+    sql`update assignments a set done_at = ${settledAt}
+        where a.task_id = ${taskId} and ${unfinished} and ${settledAt} is not null
+          and ${who.locationId ? inGroups(orgId, 'a.user_id', [who.locationId]) : among('a.user_id', who)}
+        returning a.user_id`,
+  );
+  return rows.map(({ userId }) => userId);
+}
+
+/** Makes a location outstanding again for everyone who answers for it. Returns who that is. */
+export async function reopenLocation({ db, now }, { taskId, locationId }, reason) {
+  const rows = await rowsOf(
+    db,
+    sql`with reopened as (
+          update task_locations set done_at = null, answered_by = '{}'
+          where task_id = ${taskId} and location_id = ${locationId})
+        update assignments set done_at = null, response_id = null, reopened_at = ${now}, reopen_reason = ${reason}
+        where task_id = ${taskId} and ${locationId} = any(location_ids) and withdrawn_at is null returning user_id`,
+  );
+  return rows.map(({ userId }) => userId);
+}
+
+/** After a group has moved: the locations at or below it take their new place in every running task. */
+export const followGroupMove = ({ db, orgId }, groupId) =>
+  sql`update task_locations l set path = g.path from groups g, tasks t
+      where g.org_id = ${orgId} and ${groupId} = any(g.path) and l.location_id = g.id
+        and t.id = l.task_id and t.status = 'sent'`.execute(db);

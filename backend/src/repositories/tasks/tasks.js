@@ -1,0 +1,86 @@
+import { sql } from 'kysely';
+import { readableBy } from '../items/access.js';
+import { hasActiveSteward, itemColumns } from '../items/items.js';
+import { andIf, anyOf, firstOf, json, rowsOf } from '../shared/sql.js';
+
+const JSON_COLUMNS = ['checklist', 'translations', 'attachments', 'repeat'];
+
+const toColumns = (values) =>
+  Object.fromEntries(
+    Object.entries(values).map(([name, value]) => [
+      name,
+      JSON_COLUMNS.includes(name) && value ? json(value) : value,
+    ]),
+  );
+
+export const insertTask = ({ db, orgId }, values) =>
+  db
+    .insertInto('tasks')
+    .values({ orgId, ...toColumns(values) })
+    .execute();
+
+export const updateTask = ({ db }, id, changes) =>
+  db.updateTable('tasks').set(toColumns(changes)).where('id', '=', id).execute();
+
+const find = (ctx, id, { lock, reader }) =>
+  firstOf(
+    ctx.db,
+    sql`select t.*, ${itemColumns(ctx)} from tasks t join items i on i.id = t.id
+        where t.org_id = ${ctx.orgId} and t.id = ${id} ${andIf(reader, () => readableBy(reader, 't.id'))}
+        ${lock ? sql`for no key update of t, i` : sql``}`,
+  );
+
+export const findReadableTask = (ctx, id, { lock } = {}) => find(ctx, id, { lock, reader: ctx.actor });
+
+/** Whatever its audience: for jobs and hooks. */
+export const lockTask = (ctx, id) => find(ctx, id, { lock: true });
+
+export const addToDoneCount = ({ db }, id, change) =>
+  sql`update tasks set done_count = done_count + ${change} where id = ${id}`.execute(db);
+
+const idsOf = async (db, query) => (await rowsOf(db, query)).map(({ id }) => id);
+
+/** The running tasks that a change to these people may touch, in the order in which to lock them. */
+export const listTaskIdsTouching = ({ db, orgId }, userIds) =>
+  idsOf(
+    db,
+    sql`select a.task_id as id from assignments a join tasks t on t.id = a.task_id and t.status = 'sent'
+        where a.org_id = ${orgId} and a.user_id = ${anyOf(userIds)} and a.done_at is null and a.withdrawn_at is null
+        union select id from tasks where org_id = ${orgId} and status = 'sent' and auto_add
+        order by id`,
+  );
+
+/** Has the next round of scheduled work move the local deadlines that people still have to meet. */
+export const sweepLocalDeadlines = ({ db, orgId }) =>
+  idsOf(
+    db,
+    sql`update tasks set sweep = coalesce(sweep, 'update'), sweep_after = null
+        where org_id = ${orgId} and status = 'sent' and due_local is not null and done_count < assigned_count
+        returning id`,
+  );
+
+export const listRunningSeries = ({ db, orgId }) =>
+  rowsOf(
+    db,
+    sql`select id, repeat, send_at, next_run_at from tasks
+        where org_id = ${orgId} and next_run_at is not null and repeat is not null order by id for no key update`,
+  );
+
+/** Across organizations: what is due to be sent, to be swept on or to be reminded of. */
+export const listDueWork = ({ db, now }) =>
+  rowsOf(
+    db,
+    sql`select t.id, t.org_id, 'run' as work from tasks t join items i on i.id = t.id
+        where t.next_run_at <= ${now} and ${hasActiveSteward(now)}
+        union all select id, org_id, 'sweep' from tasks where sweep is not null
+        union all select t.id, t.org_id, 'remind' from tasks t join items i on i.id = t.id
+        where t.next_reminder_at <= ${now} and ${hasActiveSteward(now)}`,
+  );
+
+export const listTasksBy = ({ db, orgId }, userId) =>
+  rowsOf(
+    db,
+    sql`select t.id, t.status, t.language, t.title, t.description, t.checklist, t.translations, t.attachments,
+          t.due_at, t.due_local, i.created_at
+        from items i join tasks t on t.id = i.id where i.org_id = ${orgId} and i.author_id = ${userId} order by t.id`,
+  );
