@@ -12,6 +12,13 @@ export async function putKept(key, { uri }) {
   await new File(uri).copy(fileAt(key));
 }
 
+export async function putKeptBytes(key, bytes) {
+  fileAt(key).parentDirectory.create({ intermediates: true, idempotent: true });
+  fileAt(key).write(new Uint8Array(bytes));
+}
+
+export const keptBytes = (key) => fileAt(key).bytes();
+
 /** Where to read the file, or null if it is gone. */
 export const keptUri = async (key) => (fileAt(key).exists ? fileAt(key).uri : null);
 

@@ -23,11 +23,14 @@ async function transact(mode, ask) {
   });
 }
 
-export async function putKept(key, file) {
-  // As bytes, because Safari's private windows store no Blobs.
-  const bytes = await (await blobOf(file)).arrayBuffer();
-  await transact('readwrite', (store) => store.put({ bytes, type: file.mime }, key));
-}
+// As bytes, because Safari's private windows store no Blobs.
+export const putKeptBytes = (key, bytes, type) =>
+  transact('readwrite', (store) => store.put({ bytes, type }, key));
+
+export const putKept = async (key, file) =>
+  putKeptBytes(key, await (await blobOf(file)).arrayBuffer(), file.mime);
+
+export const keptBytes = async (key) => (await transact('readonly', (store) => store.get(key))).bytes;
 
 export async function keptUri(key) {
   if (!uris.has(key)) {
