@@ -1,4 +1,6 @@
+import { isEmptyAudience } from '../audiences.js';
 import { LIMITS } from '../limits.js';
+import { isPollClosed } from '../polls.js';
 import { problem, yup } from '../validation.js';
 import { attachments, audience, clientId, ids, instant, listOf, text } from './common.js';
 
@@ -42,6 +44,20 @@ export const newPostSchema = yup
     const message = contentProblem(post);
     return !message || createError({ path: 'text', message });
   });
+
+/** What the composer asks besides. The server takes a closing time in the past, as it does a deadline. */
+export const composedPostSchema = newPostSchema.shape({
+  audience: audience().test(
+    'chosen',
+    problem('validation:audienceEmpty'),
+    (chosen) => !isEmptyAudience(chosen),
+  ),
+  poll: poll.test('open', (asked, { createError }) =>
+    asked?.closesAt && isPollClosed(asked, new Date())
+      ? createError({ path: 'poll.closesAt', message: problem('posts:closesInPast') })
+      : true,
+  ),
+});
 
 export const postChangesSchema = yup.object({ text: text(POST_LIMITS.text), media: attachments() });
 
