@@ -39,6 +39,7 @@ CREATE TABLE users (
   avatar_url text,
   language text,
   is_operator boolean NOT NULL DEFAULT false,
+  deletion_requested_at timestamptz(3),
   created_at timestamptz(3) NOT NULL
 );
 CALL hide_from_organizations('users');
@@ -89,7 +90,8 @@ CREATE TABLE memberships (
   -- Kept for partners only, for the access review.
   last_active_at timestamptz(3),
   email text,
-  display_name text NOT NULL,
+  -- Null once the person has deleted their account.
+  display_name text CHECK (display_name IS NOT NULL OR status = 'deactivated'),
   sort_name text COLLATE "C" NOT NULL,
   avatar_url text,
   language text,

@@ -35,6 +35,8 @@ export const refreshSchema = yup.object({ refreshToken: text(200) });
 /** Someone without an account must also meet newAccountSchema. */
 export const acceptInviteSchema = linkSchema.shape({ displayName: name(), password: typedPassword() });
 
+export const deletionSchema = yup.object({ password: typedPassword() });
+
 export const changePasswordSchema = yup.object({ currentPassword: typedPassword(), password: newPassword() });
 export const profileSchema = yup.object({
   displayName: name().notBlank(),

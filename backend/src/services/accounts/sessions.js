@@ -25,6 +25,7 @@ async function issueTokens(ctx, user, sessionId, generation) {
 }
 
 export async function startSession(ctx, user, { userAgent }) {
+  if (user.deletionRequestedAt) throw new Refusal('WRONG_CREDENTIALS');
   const id = newId();
   await sessions.insertSession(ctx.db, {
     id,

@@ -78,6 +78,7 @@ async function changeLinkedMember(ctx, member, { role = member.role, groupIds = 
 export async function changeMember(ctx, userId, changes) {
   await lockRoster(ctx);
   const member = await getMember(ctx, userId);
+  if (member.displayName === null) throw new Refusal('MEMBER_ERASED');
   await (member.linked ? changeLinkedMember : changeOwnMember)(ctx, member, changes);
   await audit(ctx, 'member.changed', userId, changes);
   announceMemberChange(ctx, userId);
