@@ -54,7 +54,7 @@ export async function ensureWebApp() {
   const sourceHash = hashSources();
   if (existsSync(join(DIST, STAMP)) && readFileSync(join(DIST, STAMP), 'utf8') === sourceHash) return;
 
-  say('Building the web app. This takes about a minute the first time.');
+  say('Building the web app. This takes a minute or two the first time.');
   const staging = `${DIST}-new`;
   await expo(['export', '--platform', 'web', '--output-dir', staging], TO_STDERR);
   await listFilesInServiceWorker(staging);
