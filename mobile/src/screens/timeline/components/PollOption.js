@@ -3,7 +3,6 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { shareOf } from '@/components/progress/share';
@@ -15,7 +14,6 @@ const markOf = (multi, chosen) => (multi ? (chosen ? SquareCheck : Square) : cho
 
 /** One answer, filled as far as its share of the voters. */
 export function PollOption({ option, poll: { multi, closed, voterCount, myOptionIds }, onPress }) {
-  const { t } = useTranslation('timeline');
   const chosen = myOptionIds.includes(option.id);
   const share = shareOf(option.votes, voterCount);
   const percent = formatPercent(share);
@@ -24,7 +22,7 @@ export function PollOption({ option, poll: { multi, closed, voterCount, myOption
     <Row
       accessible
       role={multi ? 'checkbox' : 'radio'}
-      aria-label={t('poll.result', { option: option.text, percent })}
+      aria-label={`${option.text} ${percent}`}
       aria-checked={chosen}
       {...(closed ? { 'aria-disabled': true } : { onPress })}
       className={clsx(
