@@ -47,6 +47,8 @@ test('an admin adds a PDF to a folder, and replaces it', async () => {
   await assertAccessible(page);
   await screenshot(page, 'documents-composer');
   await press(page, 'Save');
+  await page.getByRole('button', { name: /^Safety/ }).click();
+  await page.getByRole('button', { name: /^Fire plan/ }).click();
   await drawnPage(page, 'First edition');
 
   await press(page, 'More actions');

@@ -7,11 +7,10 @@ import { useUploading } from '@/api/files';
 import { AudienceField } from '@/components/audience/AudienceField';
 import { TextField } from '@/components/fields/TextField';
 import { AttachmentsField } from '@/components/files/AttachmentsField';
-import { hasContent, QueryFallback } from '@/components/query/QueryFallback';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
-import { DetailScreen } from '@/components/screen/DetailScreen';
-import { useFinish } from '@/hooks/useDiscardGuard';
-import { errorMessage, schemaResolver, showFieldErrors } from '@/i18n/validation';
+import { QueryScreen } from '@/components/screen/QueryScreen';
+import { useSubmit } from '@/hooks/useSubmit';
+import { errorMessage, schemaResolver } from '@/i18n/validation';
 import { FolderField } from './components/FolderField';
 
 const resolver = schemaResolver(newDocumentSchema, ({ files, ...fields }) => ({
@@ -26,7 +25,7 @@ function Composer({ id, title = '', folder = '', file, audience = EMPTY_AUDIENCE
   const hasFile = useWatch({ control, name: 'files' }).length > 0;
   const save = useSaveDocument(id);
   const uploading = useUploading();
-  const finish = useFinish();
+  const { dirty, submit } = useSubmit(form, save, { label: t('common:save'), done: () => t('common:saved') });
 
   function suggestTitle([picked]) {
     form.clearErrors('fileUrl');
@@ -35,18 +34,11 @@ function Composer({ id, title = '', folder = '', file, audience = EMPTY_AUDIENCE
     }
   }
 
-  const submit = form.handleSubmit((fields) =>
-    save.mutate(fields, {
-      onSuccess: (saved) => (id ? finish() : finish('Document', { id: saved.id })),
-      onError: (error) => showFieldErrors(form, error),
-    }),
-  );
-
   return (
     <ComposerScreen
       title={t(id ? 'edit' : 'add')}
-      dirty={formState.isDirty}
-      submit={{ label: t('common:save'), busy: save.isPending || uploading, onPress: submit }}
+      dirty={dirty}
+      submit={{ ...submit, busy: submit.busy || uploading }}
     >
       <AttachmentsField
         control={control}
@@ -70,10 +62,9 @@ export default function DocumentComposerScreen({ route: { params: { id, folder }
   const { t } = useTranslation('documents');
   const query = useDocument(id);
   if (!id) return <Composer folder={folder} />;
-  if (hasContent(query)) return <Composer {...query.data} />;
   return (
-    <DetailScreen title={t('edit')}>
-      <QueryFallback query={query} shimmerCount={1} />
-    </DetailScreen>
+    <QueryScreen query={query} title={t('edit')}>
+      {(document) => <Composer {...document} />}
+    </QueryScreen>
   );
 }

@@ -11,9 +11,9 @@ import { AudienceField } from '@/components/audience/AudienceField';
 import { useUploading } from '@/components/files/AttachmentsField';
 import { FilterChips } from '@/components/FilterChips';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
-import { useFinish } from '@/hooks/useDiscardGuard';
 import { useMembership } from '@/hooks/useSession';
-import { schemaResolver, showFieldErrors } from '@/i18n/validation';
+import { useSubmit } from '@/hooks/useSubmit';
+import { schemaResolver } from '@/i18n/validation';
 import { ContentFields } from './components/ContentFields';
 import { PollFields } from './components/PollFields';
 
@@ -46,17 +46,13 @@ export default function PostComposerScreen() {
   });
   const share = useSharePost();
   const uploading = useUploading();
-  const finish = useFinish();
-
-  const submit = form.handleSubmit((post) =>
-    share.mutate(post, { onSuccess: () => finish(), onError: (error) => showFieldErrors(form, error) }),
-  );
+  const { dirty, submit } = useSubmit(form, share, { label: t('share'), done: () => t('shared') });
 
   return (
     <ComposerScreen
       title={t(isPoll ? 'newPoll' : 'newPost')}
-      dirty={form.formState.isDirty}
-      submit={{ label: t('share'), busy: share.isPending || uploading, onPress: submit }}
+      dirty={dirty}
+      submit={{ ...submit, busy: submit.busy || uploading }}
     >
       {isManager(membership.role) && (
         <FilterChips

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { postChangesSchema } from '#domain/schemas/posts.js';
 import { useEditPost, usePost } from '@/api/posts';
 import { useUploading } from '@/components/files/AttachmentsField';
-import { hasContent, QueryFallback } from '@/components/query/QueryFallback';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
-import { DetailScreen } from '@/components/screen/DetailScreen';
-import { useFinish } from '@/hooks/useDiscardGuard';
-import { schemaResolver, showFieldErrors } from '@/i18n/validation';
+import { QueryScreen } from '@/components/screen/QueryScreen';
+import { useSubmit } from '@/hooks/useSubmit';
+import { schemaResolver } from '@/i18n/validation';
 import { ContentFields } from './components/ContentFields';
 import { PartnersNotice } from './components/PartnersNotice';
 
@@ -19,16 +18,13 @@ function Editor({ post }) {
   });
   const edit = useEditPost(post.id);
   const uploading = useUploading();
-  const finish = useFinish();
-  const submit = form.handleSubmit((changes) =>
-    edit.mutate(changes, { onSuccess: () => finish(), onError: (error) => showFieldErrors(form, error) }),
-  );
+  const { dirty, submit } = useSubmit(form, edit, { label: t('common:save'), done: () => t('common:saved') });
   return (
     <ComposerScreen
       title={t('editPost')}
-      dirty={form.formState.isDirty}
+      dirty={dirty}
       notice={<PartnersNotice post={post} />}
-      submit={{ label: t('common:save'), busy: edit.isPending || uploading, onPress: submit }}
+      submit={{ ...submit, busy: submit.busy || uploading }}
     >
       <ContentFields control={form.control} isPoll={Boolean(post.poll)} />
     </ComposerScreen>
@@ -38,10 +34,9 @@ function Editor({ post }) {
 export default function PostEditorScreen({ route }) {
   const { t } = useTranslation('timeline');
   const query = usePost(route.params.id);
-  if (hasContent(query)) return <Editor post={query.data} />;
   return (
-    <DetailScreen title={t('editPost')}>
-      <QueryFallback query={query} shimmerCount={1} />
-    </DetailScreen>
+    <QueryScreen query={query} title={t('editPost')}>
+      {(post) => <Editor post={post} />}
+    </QueryScreen>
   );
 }

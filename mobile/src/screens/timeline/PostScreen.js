@@ -3,33 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { useComments } from '@/api/postComments';
 import { usePost } from '@/api/posts';
 import { Button } from '@/components/Button';
-import { hasContent, QueryFallback } from '@/components/query/QueryFallback';
 import { QueryList } from '@/components/query/QueryList';
 import { DetailScreen } from '@/components/screen/DetailScreen';
+import { QueryScreen } from '@/components/screen/QueryScreen';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { CommentBox } from './components/CommentBox';
 import { CommentEditor } from './components/CommentEditor';
 import { CommentRow } from './components/CommentRow';
 import { PostCard } from './components/PostCard';
 
-export default function PostScreen({ route: { params }, navigation }) {
+function Thread({ post, comments, onDeleted }) {
   const { t } = useTranslation('timeline');
-  const query = usePost(params.id);
-  const comments = useComments(params.id);
   const oldestFirst = useMemo(() => [...comments.items].reverse(), [comments.items]);
   const [edited, setEdited] = useState(null);
   const list = useRef(null);
-  useSocketEvent('changed', ({ kind, id }) => kind === 'comment' && id === params.id && query.refetch());
-
-  if (!hasContent(query)) {
-    return (
-      <DetailScreen title={t('kinds.post')}>
-        <QueryFallback query={query} shimmerCount={1} />
-      </DetailScreen>
-    );
-  }
-
-  const post = query.data;
   const showLatest = () => requestAnimationFrame(() => list.current?.scrollToEnd());
   return (
     <DetailScreen
@@ -45,7 +32,7 @@ export default function PostScreen({ route: { params }, navigation }) {
         onEndReached={undefined}
         header={
           <>
-            <PostCard post={post} onDeleted={() => navigation.goBack()} />
+            <PostCard post={post} onDeleted={onDeleted} />
             {comments.hasNextPage && (
               <Button variant="text" size="small" label={t('earlierComments')} onPress={comments.loadMore} />
             )}
@@ -56,5 +43,17 @@ export default function PostScreen({ route: { params }, navigation }) {
       />
       {edited && <CommentEditor post={post} comment={edited} onClose={() => setEdited(null)} />}
     </DetailScreen>
+  );
+}
+
+export default function PostScreen({ route: { params }, navigation }) {
+  const { t } = useTranslation('timeline');
+  const query = usePost(params.id);
+  const comments = useComments(params.id);
+  useSocketEvent('changed', ({ kind, id }) => kind === 'comment' && id === params.id && query.refetch());
+  return (
+    <QueryScreen query={query} title={t('kinds.post')}>
+      {(post) => <Thread post={post} comments={comments} onDeleted={() => navigation.goBack()} />}
+    </QueryScreen>
   );
 }

@@ -34,9 +34,9 @@ export function CommentRow({ comment, onEdit }) {
           ]}
         />
       </Byline>
-      <Text selectable className="ps-11">
-        {comment.text}
-      </Text>
+      <View className="ps-11">
+        <Text selectable>{comment.text}</Text>
+      </View>
     </View>
   );
 }

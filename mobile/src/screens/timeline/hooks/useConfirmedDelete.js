@@ -16,6 +16,8 @@ export function useConfirmedDelete(onDeleted) {
       confirmLabel: t('common:delete'),
       destructive: true,
     };
-    if (await confirm(question)) mutate(id, { onSuccess: onDeleted });
+    if (!(await confirm(question))) return;
+    mutate(id);
+    onDeleted?.();
   };
 }
