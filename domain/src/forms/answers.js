@@ -26,7 +26,11 @@ const file = () =>
   yup
     .mixed()
     .transform((value) => (typeof value === 'string' ? { url: value } : value))
-    .test('file', problem('files:notPicture'), (value) => typeof (value.url ?? value.keptKey) === 'string')
+    .test(
+      'file',
+      problem('files:notPicture'),
+      (value) => typeof (value.url ?? value.keptKey ?? value.uri) === 'string',
+    )
     .test(
       'size',
       problem('forms:problems.photoTooLarge', { megabytes: megabytes(LIMITS.photoBytes) }),

@@ -1,18 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
-import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useDownload } from '@/api/files';
 import { IconButton } from '../IconButton';
-import { ModalLayer } from '../overlay/ModalLayer';
-import { OverlayHost } from '../overlay/OverlayHost';
-import { Screen } from '../screen/Screen';
+import { FullScreenLayer } from '../overlay/FullScreenLayer';
 import { Text } from '../Text';
 import { AuthorizedImage } from './AuthorizedImage';
 
@@ -48,19 +44,15 @@ export function ImageViewer({ pictures, start = 0, onClose }) {
   const file = pictures[index] ?? pictures[0];
   const step = (by) => setIndex((index + by + pictures.length) % pictures.length);
 
-  const header = (
-    <View className="min-h-16 flex-row items-center gap-2 px-2">
-      <IconButton icon={X} label={t('common:close')} onPress={onClose} />
-      <Text variant="strong" numberOfLines={1} className="flex-1">
-        {file.name}
-      </Text>
+  const actions = (
+    <>
       <IconButton
         icon={zoomed ? ZoomOut : ZoomIn}
         label={t(zoomed ? 'zoomOut' : 'zoomIn')}
         onPress={() => setZoomed(!zoomed)}
       />
       {file.url && <IconButton icon={Download} label={t('download')} onPress={() => download.mutate(file)} />}
-    </View>
+    </>
   );
   const footer = pictures.length > 1 && (
     <View className="flex-row items-center justify-center gap-6">
@@ -71,13 +63,8 @@ export function ImageViewer({ pictures, start = 0, onClose }) {
   );
 
   return (
-    <ModalLayer label={file.name} onClose={onClose}>
-      <SafeAreaProvider>
-        <Screen wide header={header} footer={footer}>
-          <Picture key={index} file={file} zoomed={zoomed} />
-        </Screen>
-        <OverlayHost />
-      </SafeAreaProvider>
-    </ModalLayer>
+    <FullScreenLayer wide title={file.name} actions={actions} footer={footer} onClose={onClose}>
+      <Picture key={index} file={file} zoomed={zoomed} />
+    </FullScreenLayer>
   );
 }

@@ -1,0 +1,81 @@
+import { useEffect, useEffectEvent } from 'react';
+import { isBlank } from '#domain/forms/answers.js';
+
+import { readDraft } from '@/api/drafts';
+import { keepFile } from '@/api/files';
+import { dropUnusedFiles, keptFilesIn, responseStepOf } from '@/api/formFiles';
+import { discardEntry } from '@/api/outbox';
+import { useScope } from '@/api/scope';
+
+import { inputNameOf, useAnswers } from './useAnswers';
+import { useDraft } from './useDraft';
+import { useOutbox } from './useOutbox';
+
+const NO_FORM = { fields: [] };
+
+export const draftNameOf = (formId, taskId) => ['form', formId, taskId].filter(Boolean).join('/');
+
+/**
+ * Filling in a form, alone or for a task. What is entered is saved as a draft while typing. To send it, queue
+ * `await submitSteps()` (null if something is missing) and then call `queued()`. From then on the outbox holds the
+ * answers, and if they are refused they come back into the fields.
+ */
+export function useFormFill({ form, taskId }) {
+  const { orgId } = useScope();
+  const draftName = draftNameOf(form?.id, taskId);
+  const slot = { orgId, draftName };
+  const draft = useDraft(draftName);
+  const unsent = useOutbox({ orgId }).findLast(
+    // A task goes on showing what waits to be sent. A form on its own is free for the next response.
+    (entry) => responseStepOf(entry)?.draftName === draftName && (taskId || entry.status === 'refused'),
+  );
+  const { check, ...answers } = useAnswers(form ?? NO_FORM, draft.initial?.values);
+  const { inputs } = answers;
+  const refused = unsent?.status === 'refused' ? unsent : undefined;
+
+  function saveDraft() {
+    const before = readDraft(orgId, draftName);
+    const values = Object.fromEntries(
+      Object.entries(inputs.getValues()).filter(([, value]) => !isBlank(value)),
+    );
+    const correctsId = before ? before.correctsId : refused?.id;
+    draft.save(Object.keys(values).length ? { values, correctsId } : null);
+    dropUnusedFiles(slot, keptFilesIn(before?.values));
+  }
+
+  const onInput = useEffectEvent(({ type }) => type === 'change' && saveDraft());
+  useEffect(() => inputs.subscribe({ formState: { values: true }, callback: onInput }), [inputs]);
+
+  const showSaved = useEffectEvent(() => {
+    const typed = readDraft(orgId, draftName);
+    const values = (typed ?? responseStepOf(unsent))?.values ?? {};
+    // Every input is named, because a reset leaves out what it is not told of.
+    const blank = Object.fromEntries(Object.keys(inputs.getValues()).map((name) => [name, null]));
+    inputs.reset({ ...blank, ...values });
+    for (const field of typed ? [] : answers.form.fields) {
+      const message = refused?.error.fields?.[field.id];
+      if (message) inputs.setError(inputNameOf(field), { type: 'server', message });
+    }
+  });
+  useEffect(() => showSaved(), [draftName, unsent?.id, refused?.id]);
+
+  async function submitSteps() {
+    if (!form) return [];
+    const given = await check();
+    if (!given) return null;
+    saveDraft();
+    const body = { formVersion: form.version, answers: given, taskId, filledAt: new Date().toISOString() };
+    return [
+      ...keptFilesIn(given).map((file) => ({ type: 'upload', file, borrowed: true })),
+      { type: 'response', formId: form.id, body, values: readDraft(orgId, draftName)?.values, ...slot },
+    ];
+  }
+
+  async function queued() {
+    const correctsId = readDraft(orgId, draftName)?.correctsId;
+    draft.clear();
+    if (correctsId) await discardEntry(correctsId);
+  }
+
+  return { ...answers, keepFile, refusal: refused?.error, submitSteps, queued };
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { useFormAsWritten } from '@/api/forms';
+import { QueryFallback } from '@/components/query/QueryFallback';
+import { DetailScreen } from '@/components/screen/DetailScreen';
+import { useMembership, useUser } from '@/hooks/useSession';
+import { Builder } from './components/Builder';
+
+function FromExisting({ id, asCopy }) {
+  const { t } = useTranslation('forms');
+  const query = useFormAsWritten(id);
+  const form = query.data;
+  if (!form) {
+    return (
+      <DetailScreen title={t(asCopy ? 'new' : 'builder.editTitle')}>
+        <QueryFallback query={query} />
+      </DetailScreen>
+    );
+  }
+  return asCopy ? <Builder initial={{ ...form, coOwnerIds: [] }} /> : <Builder saved={form} />;
+}
+
+export default function FormBuilderScreen({ route }) {
+  const { id, copyOf, pickerId } = route.params ?? {};
+  const { defaultLanguage } = useMembership();
+  const language = useUser().language ?? defaultLanguage;
+  const sourceId = id ?? copyOf;
+  if (sourceId) return <FromExisting key={sourceId} id={sourceId} asCopy={!id} />;
+  return <Builder initial={{ language }} pickerId={pickerId} />;
+}

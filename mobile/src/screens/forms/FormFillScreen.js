@@ -1,0 +1,80 @@
+import Table from 'lucide-react-native/icons/table';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isManager } from '#domain/roles.js';
+import { useFormToFill } from '@/api/forms';
+import { enqueue } from '@/api/outbox';
+import { useScope } from '@/api/scope';
+import { Banner } from '@/components/Banner';
+import { FormFields } from '@/components/forms/FormFields';
+import { IconButton } from '@/components/IconButton';
+import { QueryView } from '@/components/query/QueryView';
+import { ComposerScreen } from '@/components/screen/ComposerScreen';
+import { useFinish } from '@/hooks/useDiscardGuard';
+import { useFormFill } from '@/hooks/useFormFill';
+import { useMembership } from '@/hooks/useSession';
+import { haptics } from '@/platform/haptics';
+import { FormIntro } from './components/FormIntro';
+
+export default function FormFillScreen({ route: { params }, navigation }) {
+  const { t } = useTranslation('forms');
+  const { id } = params;
+  const { orgId } = useScope();
+  const { role } = useMembership();
+  const query = useFormToFill(id);
+  const form = query.data;
+  const fill = useFormFill({ form });
+  const scrollRef = useRef(null);
+  const finish = useFinish();
+  const [busy, setBusy] = useState(false);
+
+  async function submit() {
+    const steps = await fill.submitSteps();
+    if (!steps) return;
+    const item = { kind: 'form', id };
+    const entry = await enqueue({
+      orgId,
+      lane: `form/${id}`,
+      label: form.title,
+      item,
+      steps,
+      refresh: ['form', 'response'],
+    });
+    await fill.queued();
+    haptics.success();
+    finish('FormSent', { id, entryId: entry.id });
+  }
+
+  function submitOnce() {
+    setBusy(true);
+    // The outbox has already said why, if it could not store the response.
+    submit()
+      .catch(() => {})
+      .finally(() => setBusy(false));
+  }
+
+  const openResponses = () => navigation.navigate('FormResponses', { id });
+  return (
+    <ComposerScreen
+      title={form?.title}
+      scrollRef={scrollRef}
+      actions={
+        isManager(role) && <IconButton icon={Table} label={t('responses.title')} onPress={openResponses} />
+      }
+      offlineMessage={t('fill.offline')}
+      notice={
+        fill.refusal && <Banner tone="danger" message={t('sent.refused', { reason: fill.refusal.message })} />
+      }
+      submit={{ label: t('fill.submit'), busy, disabled: form?.status !== 'published', onPress: submitOnce }}
+    >
+      <QueryView query={query}>
+        {() => (
+          <>
+            <FormIntro form={form} />
+            <FormFields fill={fill} scrollRef={scrollRef} />
+          </>
+        )}
+      </QueryView>
+    </ComposerScreen>
+  );
+}
