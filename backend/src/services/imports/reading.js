@@ -10,7 +10,7 @@ import { Refusal } from '#core/errors.js';
 
 const ROWS_PER_TURN = 200;
 // A spreadsheet writes "?" for a letter that its code page lacks, and "Ã¼" for a "ü" that it read in the wrong one.
-const GARBLED = /\?|[ÃÄÅ][\u0080-\u00BF]|[\u0080-\u009F]/;
+const GARBLED = /\?|[ÃÄÅ][\u0080-\u00BF]|\p{Cc}/u;
 
 const name = () =>
   text(LIMITS.name)
