@@ -62,7 +62,7 @@ function DownloadRow({ file }) {
   return (
     <FileRow
       file={file}
-      label={t('downloadNamed', { name: file.name })}
+      accessibilityHint={t('download')}
       disabled={download.isPending}
       onPress={() => download.mutate(file)}
     >
