@@ -1,4 +1,3 @@
-import { refreshMemberships } from './memberships';
 import { useOrgList, useOrgMutation, useOrgQuery } from './resource';
 
 // Lists of people are not worth the room on the device, and should not linger on a shared one.
@@ -25,12 +24,9 @@ export const useMember = (id) => useOrgQuery({ kind: 'member', id, path: `/membe
 export const useChangeMember = (id) =>
   useOrgMutation({
     request: (api, changes) => api.patch(`/members/${id}`, changes),
-    onSuccess(member, _changes, cache) {
-      cache.update('member', (_data, key) => key.id === id && member);
-      // The member may be the admin who is making the change.
-      refreshMemberships();
-    },
-    refresh: ['member', 'group'],
+    onSuccess: (member, _changes, cache) => cache.update('member', (_data, key) => key.id === id && member),
+    // The member may be the admin who is making the change.
+    refresh: ['member', 'group', 'membership'],
   });
 
 export const useTakeOver = (id) =>

@@ -1,4 +1,3 @@
-import { refreshMemberships } from './memberships';
 import { useOrgMutation, useOrgQuery } from './resource';
 
 export const useOrganization = () => useOrgQuery({ kind: 'organization', path: '/organization' });
@@ -6,10 +5,8 @@ export const useOrganization = () => useOrgQuery({ kind: 'organization', path: '
 export const useChangeOrganization = () =>
   useOrgMutation({
     request: (api, changes) => api.patch('/organization', changes),
-    onSuccess(organization, _changes, cache) {
-      cache.patch('organization', organization.id, organization);
-      refreshMemberships();
-    },
+    onSuccess: (organization, _changes, cache) => cache.patch('organization', organization.id, organization),
+    refresh: ['membership'],
   });
 
 export const useCreateOrganization = () =>

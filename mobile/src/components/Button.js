@@ -30,7 +30,7 @@ export function Button({
     <Touchable
       label={label}
       aria-busy={busy}
-      onPress={busy ? undefined : onPress}
+      onPress={(event) => !busy && onPress?.(event)}
       className={clsx(
         'flex-row items-center justify-center gap-2 rounded-button border py-2',
         SIZES[size],

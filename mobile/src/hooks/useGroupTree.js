@@ -6,6 +6,7 @@ import { toggled } from '@/utils/toggled';
 const FEW_GROUPS = 25;
 
 const isInUse = (group) => !group.archived;
+export const anyGroup = () => true;
 
 /** The groups' query, and an index of those to `keep`. That function must stay the same between renders. */
 export function useGroupTree(keep = isInUse) {

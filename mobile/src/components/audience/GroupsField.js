@@ -1,7 +1,7 @@
 import Network from 'lucide-react-native/icons/network';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGroupTree } from '@/hooks/useGroupTree';
+import { anyGroup, useGroupTree } from '@/hooks/useGroupTree';
 import { toggled } from '@/utils/toggled';
 import { Button } from '../Button';
 import { ChipCloud } from '../ChipCloud';
@@ -13,7 +13,6 @@ import { groupChips } from './groupChips';
 import { GroupOptions } from './GroupOptions';
 
 const isPartnerGroup = (group) => group.kind === 'partner' && !group.archived;
-const anyGroup = () => true;
 
 /** An array of group ids, shown as chips and chosen from the tree. */
 export const GroupsField = formField(function GroupsField(props) {

@@ -8,6 +8,7 @@ import { ComposerScreen } from '@/components/screen/ComposerScreen';
 import { useUser } from '@/hooks/useSession';
 import { useSubmit } from '@/hooks/useSubmit';
 import { schemaResolver } from '@/i18n/validation';
+import { PhotoEditor } from './components/PhotoEditor';
 
 export default function ProfileScreen() {
   const { t } = useTranslation('more');
@@ -19,6 +20,7 @@ export default function ProfileScreen() {
   });
   return (
     <ComposerScreen title={t('profile.title')} subtitle={email} {...saving}>
+      <PhotoEditor />
       <TextField
         control={form.control}
         name="displayName"
