@@ -1,22 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useFormAsWritten } from '@/api/forms';
-import { QueryFallback } from '@/components/query/QueryFallback';
-import { DetailScreen } from '@/components/screen/DetailScreen';
+import { QueryScreen } from '@/components/screen/QueryScreen';
 import { useMembership, useUser } from '@/hooks/useSession';
 import { Builder } from './components/Builder';
 
 function FromExisting({ id, asCopy }) {
   const { t } = useTranslation('forms');
   const query = useFormAsWritten(id);
-  const form = query.data;
-  if (!form) {
-    return (
-      <DetailScreen title={t(asCopy ? 'new' : 'builder.editTitle')}>
-        <QueryFallback query={query} />
-      </DetailScreen>
-    );
-  }
-  return asCopy ? <Builder initial={{ ...form, coOwnerIds: [] }} /> : <Builder saved={form} />;
+  return (
+    <QueryScreen query={query} title={t(asCopy ? 'new' : 'builder.editTitle')}>
+      {(form) => (asCopy ? <Builder initial={{ ...form, coOwnerIds: [] }} /> : <Builder saved={form} />)}
+    </QueryScreen>
+  );
 }
 
 export default function FormBuilderScreen({ route }) {
