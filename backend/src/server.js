@@ -32,7 +32,9 @@ async function openRuntime(config, options, closers) {
     limitUser: createRateLimit(config.rateLimitPerMinute),
     limitAddress: createRateLimit(config.rateLimitPerMinute * USERS_PER_ADDRESS),
   };
-  closers.push(await lockDataDir(config.dataDir), runtime.mail.close);
+  // On PostgreSQL the folder holds nothing that two servers could damage, so a fault of its disk is survived.
+  const onLost = config.databaseUrl ? () => log.error('lock on DATA_DIR lost') : undefined;
+  closers.push(await lockDataDir(config.dataDir, { onLost }), runtime.mail.close);
 
   runtime.database = await openDatabase(config, { ...options, log });
   closers.push(runtime.database.close);

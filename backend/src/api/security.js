@@ -9,8 +9,6 @@ function contentPolicy({ publicUrl, sentryDsn }) {
     "style-src 'self' 'unsafe-inline'",
     // Files need a token, so the app fetches them and shows the blob.
     "img-src 'self' blob: data:",
-    'frame-src blob:',
-    'object-src blob:',
     "font-src 'self'",
     "manifest-src 'self'",
     ["connect-src 'self' blob: data:", socket, crashReports].filter(Boolean).join(' '),

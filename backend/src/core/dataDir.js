@@ -16,11 +16,29 @@ export async function createPrivateDir(path) {
   await chmod(path, 0o700);
 }
 
+/** Without its lock, a process might share the embedded database with another, and both would lose writes. */
+function endProcess(path) {
+  console.error(`Crewline lost its lock on ${path}, and stops to protect the data. Check that disk.`);
+  process.exit(1);
+}
+
 /** Claims the data folder for this process, and returns the function that lets it go. */
-export async function lockDataDir(path) {
+export async function lockDataDir(path, { onLost = endProcess } = {}) {
+  let held = true;
+  function onCompromised() {
+    held = false;
+    onLost(path);
+  }
+
   await createPrivateDir(path);
   try {
-    return await lockfile.lock(path, { ...lockIn(path), update: 2000, retries: RETRIES });
+    const release = await lockfile.lock(path, {
+      ...lockIn(path),
+      update: 2000,
+      retries: RETRIES,
+      onCompromised,
+    });
+    return async () => held && release();
   } catch (error) {
     if (error.code !== 'ELOCKED') throw error;
     throw new OperatorError(

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import fs from 'node:fs';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { openPglite } from '#core/database/embedded/pglite.js';
 import { send } from '#testing/client.js';
+import { startMailbox } from '#testing/mailbox.js';
 import { runCrewline, scratchFolder, startCrewline } from '#testing/processes.js';
 import { allOf, embeddedOnly, eventually, keepWriting } from './support.js';
 
@@ -14,6 +17,8 @@ describe('the embedded database on disk', embeddedOnly, () => {
     // A limit on file size stands in for a full disk, but unlike one it also sends a signal.
     NODE_OPTIONS: `--import=data:text/javascript,process.on('SIGXFSZ',()=>{})`,
   };
+  // A mail server that never answers keeps a job running.
+  const silentMail = createServer((socket) => socket.on('error', () => {}).unref()).unref();
   let server;
   let session;
   const admin = () => server.actAs(session, session.orgId);
@@ -23,7 +28,8 @@ describe('the embedded database on disk', embeddedOnly, () => {
     // What a crash during the very first start leaves behind.
     fs.mkdirSync(join(env.DATA_DIR, 'database.new'), { recursive: true, mode: 0o755 });
     fs.writeFileSync(join(env.DATA_DIR, 'database.new/PG_VERSION'), '19');
-    server = await startCrewline(env);
+    await once(silentMail.listen(0, '127.0.0.1'), 'listening');
+    server = await startCrewline({ ...env, SMTP_URL: `smtp://127.0.0.1:${silentMail.address().port}` });
     ({ session } = await server.setUp());
   });
   after(() => server.stop());
@@ -37,16 +43,24 @@ describe('the embedded database on disk', embeddedOnly, () => {
     const { code, output } = await runCrewline(['start'], { ...env, PORT: '0' });
     assert.equal(code, 1);
     assert.match(output, /Another Crewline server is using .*own DATA_DIR/);
-    assert.equal((await send(`${server.url}/ready`)).status, 200);
+    assert.equal((await admin().get('/me')).id, session.user.id);
   });
 
-  test('after kill -9 under writes, every acknowledged write is there and people are still signed in', async () => {
+  test('after kill -9 under writes, acknowledged writes, sign-ins and the running job are all there', async (t) => {
+    const email = 'mia@example.test';
+    await Promise.all([
+      once(silentMail, 'connection'),
+      admin().post('/invites', { email, role: 'member', groupIds: [] }),
+    ]);
     const writing = keepWriting(admin());
     await eventually(() => writing.acknowledged.length >= 60);
     await server.stop('SIGKILL');
     await writing.stop();
 
-    server = await startCrewline(env);
+    const mailbox = await startMailbox();
+    t.after(mailbox.close);
+    server = await startCrewline({ ...env, SMTP_URL: mailbox.url });
+    assert.ok((await mailbox.next(email)).token);
     const stored = await storedIds();
     assert.deepEqual(
       writing.acknowledged.filter((id) => !stored.has(id)),

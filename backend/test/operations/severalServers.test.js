@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { rm } from 'node:fs/promises';
 import { after, before, describe, test } from 'node:test';
 import { send } from '#testing/client.js';
 import { createTestDatabase } from '#testing/database.js';
@@ -10,6 +11,7 @@ import { allOf, eventually, keepWriting, needsPostgres, startCable } from './sup
 describe('two processes on one PostgreSQL', needsPostgres, () => {
   let database, mailbox, cable, first, second, admin;
   const sockets = [];
+  const secondFolder = scratchFolder();
   const on = (server, person) => server.actAs(person.session, admin.orgId);
   const listen = async (server, person) => sockets[sockets.push(await on(server, person).connect()) - 1];
 
@@ -29,9 +31,12 @@ describe('two processes on one PostgreSQL', needsPostgres, () => {
     [database, mailbox] = await Promise.all([createTestDatabase(), startMailbox()]);
     cable = await startCable(database.url);
     const shared = { SMTP_URL: mailbox.url, FILES_DIR: scratchFolder() };
-    const start = (url) => startCrewline({ ...shared, DATABASE_URL: url, DATA_DIR: scratchFolder() });
+    const start = (url, folder) => startCrewline({ ...shared, DATABASE_URL: url, DATA_DIR: folder });
     // Both at once, on an empty database.
-    [first, second] = await Promise.all([start(database.url), start(cable.url)]);
+    [first, second] = await Promise.all([
+      start(database.url, scratchFolder()),
+      start(cable.url, secondFolder),
+    ]);
     admin = await first.setUp();
   });
   after(async () => {
@@ -97,6 +102,12 @@ describe('two processes on one PostgreSQL', needsPostgres, () => {
     const socket = await listen(second, member);
     await admin.patch(`/members/${member.id}`, { role: 'manager' });
     await socket.next('access:changed');
+  });
+
+  test('a server outlives the loss of its own folder', async () => {
+    await rm(secondFolder, { recursive: true });
+    await second.printed(/lock on DATA_DIR lost/);
+    assert.equal((await on(second, admin).get('/me')).id, admin.id);
   });
 
   test('when one is killed under load, the other goes on with every acknowledged write', async () => {
