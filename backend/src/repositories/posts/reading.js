@@ -12,7 +12,9 @@ const staffTotals = sql`lateral (select p.like_count, p.comment_count)`;
  * busy one, each known person is looked up. So the cost is bounded by the partner's circle, not by the post.
  */
 const scopedTotals = (orgId, { userId, groupIds }) => {
-  const circle = sql`select user_id from group_members where org_id = ${orgId} and group_id = ${anyOf(groupIds)}`;
+  // Behind a subquery the planner cannot see the groups, so it keeps one plan and does not plan each request anew.
+  const groups = sql`(select ${groupIds}::uuid[])`;
+  const circle = sql`select user_id from group_members where org_id = ${orgId} and group_id = ${anyOf(groups)}`;
   return sql`lateral (
     select count(*) filter (where liked) as like_count, coalesce(sum(comment_count), 0) as comment_count from (
       select r.liked, r.comment_count from post_reactions r
@@ -25,7 +27,10 @@ const scopedTotals = (orgId, { userId, groupIds }) => {
       where p.like_count + p.comment_count > ${FEW_REACTIONS}) seen)`;
 };
 
-/** The posts whose ids `source` gives as `item_id`, as the actor sees them. */
+/**
+ * The posts whose ids `source` gives as `item_id`, as the actor sees them. `offset 0` makes the planner start from
+ * those ids: left free, it has begun with a scan of all posts.
+ */
 function postsFrom(ctx, scope, source, extraColumns = sql``) {
   const { userId } = ctx.actor;
   return sql`select i.id, i.author_id, i.created_at, ${personOf(ctx, 'i.author_id')} as author,
@@ -35,7 +40,9 @@ function postsFrom(ctx, scope, source, extraColumns = sql``) {
       (select to_json(option_ids) from poll_votes
         where p.poll is not null and post_id = p.id and user_id = ${userId}) as my_option_ids
       ${extraColumns}
-    from ${source} source join items i on i.id = source.item_id join posts p on p.id = source.item_id,
+    from ${source} source,
+      lateral (select * from items where id = source.item_id offset 0) i,
+      lateral (select * from posts where id = source.item_id offset 0) p,
       ${scope.everyone ? staffTotals : scopedTotals(ctx.orgId, scope)} totals`;
 }
 
