@@ -110,7 +110,7 @@ test('a read counts once, and the badge follows reads and archiving', async () =
 test('readers get their language and script, and search ignores language, case and accents', async () => {
   const { org, member, publish } = await newsroom();
   const translations = {
-    DE: { title: 'Öffnungszeiten', body: 'Große **Änderung**' },
+    de: { title: 'Öffnungszeiten', body: 'Große **Änderung**' },
     'zh-Hans': { title: '时间' },
   };
   const { id } = await publish('Opening hours', { translations });

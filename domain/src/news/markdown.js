@@ -29,7 +29,7 @@ export function parseMarkdown(body) {
 }
 
 /** The address of a picture that may be shown. Any other could tell a stranger who reads the article. */
-export const ownImageUrl = (src) => (fileIdOf(src) ? src : null);
+const ownImageUrl = (src) => (fileIdOf(src) ? src : null);
 
 function wordsOf({ type, content, children }) {
   if (type === 'inline') return `${children.map(wordsOf).join('')} `;

@@ -1,6 +1,5 @@
 import { LIMITS } from '../limits.js';
-import { canonicalLanguage } from '../languages.js';
-import { problem, yup } from '../validation.js';
+import { yup } from '../validation.js';
 import {
   attachment,
   attachments,
@@ -13,6 +12,7 @@ import {
   text,
   verbatim,
 } from './common.js';
+import { byLanguage } from './translations.js';
 
 export const ARTICLE_STATUSES = ['draft', 'scheduled', 'published', 'archived'];
 
@@ -24,7 +24,7 @@ export const NEWS_LIMITS = {
   xliffBytes: 1024 * 1024,
 };
 
-export const counter = () =>
+const counter = () =>
   yup
     .number()
     .integer()
@@ -39,32 +39,10 @@ export const translationSchema = yup.object({
   sourceRevision: counter(),
 });
 
-function checkTags(map) {
-  const tags = Object.keys(map ?? {});
-  if (tags.length > LIMITS.translations) {
-    return this.createError({ message: problem('validation:maxItems', { max: LIMITS.translations }) });
-  }
-  const canonical = tags.map(canonicalLanguage);
-  const bad = tags.find((_, index) => !canonical[index] || canonical.indexOf(canonical[index]) < index);
-  const message = problem('news:problem.languageTag', { tag: bad?.slice(0, 40) });
-  return bad === undefined || this.createError({ message });
-}
-
-/** Translations by language tag. Null removes one. */
-const translations = () =>
-  yup.lazy((map) => {
-    const tags = Object.keys(map ?? {}).slice(0, LIMITS.translations + 1);
-    const entry = translationSchema.nullable();
-    return yup
-      .object(Object.fromEntries(tags.map((tag) => [tag, entry])))
-      .default(undefined)
-      .test('tags', checkTags);
-  });
-
 const articleFields = {
   body: verbatim(NEWS_LIMITS.body),
   language: languageTag(),
-  translations: translations(),
+  translations: byLanguage(translationSchema),
   pinned: yup.boolean(),
   requiresAck: yup.boolean(),
   audience: audience(),

@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { canonicalLanguage } from '#domain/languages.js';
 import { problem } from '#domain/validation.js';
 import { invalid, Refusal } from '#core/errors.js';
 import { readCursor, toPage } from '#core/paging.js';
@@ -59,27 +58,23 @@ function revise(article, texts, { reworded, material }) {
   };
 }
 
-/** The sent translations that differ from the stored ones, as changeTexts takes them. */
-function translationChanges(translations, texts) {
-  const entries = Object.entries(translations ?? {}).map(([tag, sent]) => [canonicalLanguage(tag), sent]);
-  return entries.filter(([language, sent]) => {
+/** The `[language, translation]` entries that differ from the stored ones. Languages that are not sent stay. */
+const translationChanges = (translations = {}, texts) =>
+  Object.entries(translations).filter(([language, sent]) => {
     const stored = texts.find((text) => text.language === language);
-    if (sent) checkTranslationVersion(stored, sent);
-    return sent ? !stored || !sameWording(stored, sent) : stored;
+    checkTranslationVersion(stored, sent);
+    return !stored || !sameWording(stored, sent);
   });
-}
 
 function textChanges(before, after, texts, translations) {
-  const changes = new Map();
   const moved = before.language !== after.language;
-  if (moved) changes.set(before.language, null);
-  for (const [language, sent] of translations) {
-    changes.set(language, sent && { ...sent, sourceRevision: after.revision });
-  }
-  const taken = changes.has(after.language)
-    ? changes.get(after.language) || !moved
-    : moved && texts.some((text) => text.language === after.language);
-  if (taken) throw invalid({ [moved ? 'language' : 'translations']: problem('news:problem.sameLanguage') });
+  const changes = new Map(moved ? [[before.language, null]] : []);
+  for (const [language, sent] of translations)
+    changes.set(language, { ...sent, sourceRevision: after.revision });
+  const sameLanguage = problem('news:problem.sameLanguage');
+  if (changes.has(after.language)) throw invalid({ translations: sameLanguage });
+  if (moved && texts.some((text) => text.language === after.language))
+    throw invalid({ language: sameLanguage });
   if (moved || !sameWording(before, after)) {
     changes.set(after.language, { title: after.title, body: after.body, sourceRevision: after.revision });
   }
@@ -155,8 +150,8 @@ export async function changeArticle(
   const overtaken = version !== undefined && version !== article.version;
   const changed = Object.keys(changes).length > 0 || translations.length > 0;
   // A save that is repeated after its reply was lost is overtaken only by itself, and changes nothing.
-  if (overtaken && changed)
-    throw new Refusal('ARTICLE_EDIT_CONFLICT', { details: { version: article.version } });
+  const isRepeat = !changed && article.version === version + 1 && article.editorId === ctx.actor.userId;
+  if (overtaken && !isRepeat) throw new Refusal('ARTICLE_EDIT_CONFLICT');
   const asksAgain = Boolean(material && article.publishedAt && !overtaken);
   if (changed || asksAgain)
     await saveArticle(ctx, before, texts, { changes, translations, material: asksAgain });
