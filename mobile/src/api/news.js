@@ -1,0 +1,89 @@
+import { cacheOf } from './cache/edits';
+import { queryClient } from './cache/queryClient';
+import { sendFile } from './files';
+import { enqueue } from './outbox';
+import { recordQuery, useOrgList, useOrgMutation, useOrgQuery } from './resource';
+import { TRANSLATOR_PATIENCE } from './translator';
+
+const kind = 'article';
+const refresh = [kind];
+const PREFETCH_FRESH_MS = 10 * 60_000;
+
+const resourceOf = (id, part = '') => ({ kind, id, path: `/news/${id}${part}` });
+
+export const useArticles = (params, options) => useOrgList({ kind, path: '/news', params, ...options });
+
+export const useArticle = (id, options) => useOrgQuery({ ...resourceOf(id), ...options });
+
+export const prefetchArticle = ({ userId, orgId }, id) =>
+  queryClient.prefetchQuery(recordQuery(userId, orgId, { ...resourceOf(id), staleTime: PREFETCH_FRESH_MS }));
+
+/** Shows at once, and reaches the server whenever there is a connection. */
+export function markArticleRead({ id, orgId }) {
+  cacheOf(orgId).patch(kind, id, { unread: false });
+  const steps = [{ type: 'request', path: `/news/${id}/read` }];
+  return enqueue({ id: `read/${id}`, orgId, silent: true, steps, refresh });
+}
+
+/** `mutate({ revision, language })`. It is evidence, so it shows as given only once the server has it. */
+export const useAcknowledge = (id) =>
+  useOrgMutation({
+    request: (api, seen) => api.post(`/news/${id}/ack`, seen),
+    onSuccess: (_result, _seen, cache) =>
+      cache.patch(kind, id, { awaitsAck: false, acknowledgedAt: new Date().toJSON() }),
+    refresh,
+  });
+
+export const useChangeArticle = (id) =>
+  useOrgMutation({
+    request: (api, changes) => api.patch(`/news/${id}`, changes),
+    optimistic: (cache, changes) => cache.patch(kind, id, changes),
+    refresh,
+  });
+
+export const useDeleteDraft = (id) =>
+  useOrgMutation({
+    request: (api) => api.delete(`/news/${id}`),
+    onSuccess: (_result, _input, cache) => cache.remove(kind, id),
+  });
+
+export const useRevisions = (id) => useOrgList({ ...resourceOf(id, '/revisions'), persist: false });
+
+export const useCoverage = (id) => useOrgQuery(resourceOf(id, '/coverage'));
+
+export const useSaveTranslation = (id, language) =>
+  useOrgMutation({
+    request: (api, translation) => api.put(`/news/${id}/translations/${language}`, translation),
+    refresh,
+  });
+
+export const useDeleteTranslation = (id, language) =>
+  useOrgMutation({ request: (api) => api.delete(`/news/${id}/translations/${language}`), refresh });
+
+export const useMachineDrafts = (id) =>
+  useOrgMutation({
+    request: (api) => api.post(`/news/${id}/machine-drafts`, {}, TRANSLATOR_PATIENCE),
+    refresh,
+  });
+
+export const useImportXliff = (id) =>
+  useOrgMutation({
+    request: (api, file) => sendFile(api, { path: `/news/${id}/xliff` }, file),
+    refresh,
+    quiet: true,
+  });
+
+export const useReach = (id) => useOrgQuery(resourceOf(id, '/reach'));
+
+export const useReachBreakdown = (id) => useOrgQuery(resourceOf(id, '/reach/breakdown'));
+
+export const useArticlePeople = (id, state) =>
+  useOrgList({
+    ...resourceOf(id, state === 'acknowledged' ? '/acknowledgements' : '/people'),
+    params: { state },
+    persist: false,
+  });
+
+/** `mutate('unread')` or `mutate('pending')`. */
+export const useRemind = (id) =>
+  useOrgMutation({ request: (api, state) => api.post(`/news/${id}/remind`, { state }) });

@@ -1,0 +1,164 @@
+import Bot from 'lucide-react-native/icons/bot';
+import Copy from 'lucide-react-native/icons/copy';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { canonicalLanguage } from '#domain/languages.js';
+import { translationSchema } from '#domain/schemas/news.js';
+import { useDownload } from '@/api/files';
+import { useDeleteTranslation, useSaveTranslation } from '@/api/news';
+import { ActionMenu } from '@/components/ActionMenu';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { Field } from '@/components/fields/Field';
+import { TextField } from '@/components/fields/TextField';
+import { ComposerScreen } from '@/components/screen/ComposerScreen';
+import { Text } from '@/components/Text';
+import { useFinish } from '@/hooks/useDiscardGuard';
+import { useSubmit } from '@/hooks/useSubmit';
+import { languageName } from '@/i18n/format';
+import { schemaResolver } from '@/i18n/validation';
+import { confirm } from '@/utils/confirm';
+import ArticleLanguagesScreen from './ArticleLanguagesScreen';
+import { ArticleBody } from './components/ArticleBody';
+import { ConflictSheet } from './components/ConflictSheet';
+import { EditableArticle } from './components/EditableArticle';
+import { MarkdownField, typingIn } from './components/MarkdownField';
+
+const valuesOf = ({ title = '', body = '', version = 0 } = {}, sourceRevision) => ({
+  title,
+  body,
+  version,
+  sourceRevision,
+});
+
+function useTranslationActions(article, language, form) {
+  const { t } = useTranslation('news');
+  const finish = useFinish();
+  const download = useDownload();
+  const removal = useDeleteTranslation(article.id, language);
+  const xliff = {
+    path: `/news/${article.id}/xliff`,
+    params: { language },
+    name: `${article.original.title}.${language}.xlf`,
+  };
+
+  async function copyOriginal() {
+    const question = {
+      title: t('translation.copyQuestion'),
+      confirmLabel: t('translation.copy'),
+      destructive: true,
+    };
+    if (!form.getValues('body') || (await confirm(question)))
+      form.setValue('body', article.original.body, { shouldDirty: true });
+  }
+
+  async function remove() {
+    const question = {
+      title: t('translation.deleteQuestion'),
+      confirmLabel: t('common:delete'),
+      destructive: true,
+    };
+    if (await confirm(question)) removal.mutate(undefined, { onSuccess: () => finish() });
+  }
+
+  return [
+    { label: t('translation.copy'), icon: Copy, onPress: copyOriginal },
+    { label: t('translation.export'), icon: FileDown, onPress: () => download.mutate(xliff) },
+    language in article.translations && {
+      label: t('translation.delete'),
+      icon: Trash,
+      destructive: true,
+      onPress: remove,
+    },
+  ];
+}
+
+function Translator({ article, language }) {
+  const { t } = useTranslation('news');
+  // The original stays as it was opened: that is the revision that the translation is made from.
+  const [source] = useState(article);
+  const stored = article.translations[language];
+  const form = useForm({
+    defaultValues: valuesOf(stored, source.revision),
+    resolver: schemaResolver(translationSchema),
+  });
+  const saving = useSaveTranslation(article.id, language);
+  const label = t(stored?.machine || stored?.outdated ? 'translation.confirm' : 'translation.save');
+  const submitting = useSubmit(form, saving, { label, done: () => t('common:saved') });
+  const actions = useTranslationActions(source, language, form);
+
+  function resolveConflict({ keepOwn }) {
+    if (keepOwn) form.setValue('version', stored?.version ?? 0);
+    else form.reset(valuesOf(stored, source.revision));
+    saving.reset();
+  }
+
+  return (
+    <ComposerScreen
+      wide
+      title={languageName(language)}
+      actions={<ActionMenu actions={actions} />}
+      {...submitting}
+    >
+      {stored?.outdated && (
+        <Banner
+          tone="warning"
+          message={t('translation.outdated', { from: stored.sourceRevision, now: article.revision })}
+        />
+      )}
+      {stored?.machine && <Banner tone="draft" icon={Bot} message={t('translation.machine')} />}
+      <View className="gap-4 wide:flex-row wide:items-start wide:gap-6">
+        <Field
+          label={t('note.original', { language: languageName(source.language) })}
+          className="wide:flex-1"
+        >
+          <Card>
+            <Text variant="heading" language={source.language} selectable>
+              {source.original.title}
+            </Text>
+            <ArticleBody body={source.original.body} language={source.language} images={source.images} />
+          </Card>
+        </Field>
+        <View className="gap-2 wide:flex-1">
+          <TextField
+            control={form.control}
+            name="title"
+            label={t('field.title')}
+            style={typingIn(language)}
+          />
+          <MarkdownField
+            control={form.control}
+            name="body"
+            label={t('field.body')}
+            language={language}
+            images={article.images}
+          />
+        </View>
+      </View>
+      {saving.error?.code === 'TRANSLATION_EDIT_CONFLICT' && (
+        <ConflictSheet
+          text={valuesOf(stored)}
+          language={language}
+          images={article.images}
+          onResolve={resolveConflict}
+          onClose={saving.reset}
+        />
+      )}
+    </ComposerScreen>
+  );
+}
+
+export default function ArticleTranslationScreen(props) {
+  const { params } = props.route;
+  const language = canonicalLanguage(params.language);
+  if (!language) return <ArticleLanguagesScreen {...props} />;
+  return (
+    <EditableArticle id={params.id}>
+      {(article) => <Translator key={language} article={article} language={language} />}
+    </EditableArticle>
+  );
+}

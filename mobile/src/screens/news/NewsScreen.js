@@ -1,0 +1,77 @@
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
+import { isManager } from '#domain/roles.js';
+import { prefetchArticle, useArticles } from '@/api/news';
+import { useScope } from '@/api/scope';
+import { SearchField } from '@/components/fields/SearchField';
+import { FilterChips } from '@/components/FilterChips';
+import { QueryList } from '@/components/query/QueryList';
+import { TabScreen } from '@/components/screen/TabScreen';
+import { useSearch } from '@/hooks/useSearch';
+import { useMembership } from '@/hooks/useSession';
+import { loadMarkdownView } from './components/ArticleBody';
+import { ArticleCard } from './components/ArticleCard';
+
+const FILTERS = {
+  all: {},
+  unread: { unread: true },
+  draft: { status: 'draft' },
+  scheduled: { status: 'scheduled' },
+  archived: { status: 'archived' },
+};
+const READERS_FILTERS = ['all', 'unread'];
+const KEPT_FOR_OFFLINE = 5;
+// Owners are told of each change of the percentage. Other managers in the audience ask.
+const REACH_POLL_MS = 30_000;
+
+/** Fetches the first articles that still need the reader, for the stockroom where there is no signal. */
+function useOfflineCopies(articles) {
+  const { userId, orgId } = useScope();
+  useEffect(() => {
+    const waiting = articles
+      .filter(({ unread, awaitsAck }) => unread || awaitsAck)
+      .slice(0, KEPT_FOR_OFFLINE);
+    waiting.forEach(({ id }) => prefetchArticle({ userId, orgId }, id));
+    if (waiting.length) loadMarkdownView();
+  }, [articles, userId, orgId]);
+}
+
+const renderCard = ({ item }) => <ArticleCard article={item} />;
+
+export default function NewsScreen({ navigation }) {
+  const { t } = useTranslation('news');
+  const { role, unread } = useMembership();
+  const writes = isManager(role);
+  const [filter, setFilter] = useState('all');
+  const search = useSearch();
+  const refetchInterval = useIsFocused() && writes && REACH_POLL_MS;
+  const articles = useArticles(
+    { ...FILTERS[filter], q: search.q },
+    { keepPrevious: Boolean(search.q), refetchInterval },
+  );
+  useOfflineCopies(articles.items);
+
+  const write = { label: t('newArticle'), onPress: () => navigation.navigate('ArticleComposer') };
+  const filters = (writes ? Object.keys(FILTERS) : READERS_FILTERS).map((value) => ({
+    value,
+    label: t(`filter.${value}`),
+    count: value === 'unread' ? unread?.news : undefined,
+  }));
+
+  return (
+    <TabScreen title={t('common:tabs.News')} action={writes && write}>
+      <View className="gap-1 px-4 pb-1">
+        <SearchField {...search.props} />
+        <FilterChips label={t('common:tabs.News')} options={filters} value={filter} onChange={setFilter} />
+      </View>
+      <QueryList
+        query={articles}
+        renderItem={renderCard}
+        empty={{ icon: Newspaper, message: t(search.q ? 'common:noMatches' : `empty.${filter}`) }}
+      />
+    </TabScreen>
+  );
+}
