@@ -11,6 +11,10 @@ jest.mock('expo-secure-store', () => require('./device').secureStore);
 jest.mock('expo-linking', () => require('./device').linking);
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => globalThis.crypto.getRandomValues(bytes) }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), useFonts: () => [true, null] }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => require('./media').imageManipulator);
+jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
+jest.mock('react-native-signature-canvas', () => require('./media').SignatureCanvas);
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
