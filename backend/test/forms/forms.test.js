@@ -37,7 +37,10 @@ test('acceptance 7: responses keep the version that they were filled on', async 
   const first = await publish([{ type: 'number', label: 'Temperature', required: true }]);
   const [{ id }] = first.fields;
   for (const value of [0, 4, 5]) await answer(mia, first, { [id]: value });
-  const unchanged = await owner.patch(`/forms/${first.id}`, { title: first.title, fields: first.fields });
+  const unchanged = await owner.patch(`/forms/${first.id}`, {
+    title: first.title,
+    fields: [{ ...first.fields[0], help: '', min: null, translations: { de: { label: '' } } }],
+  });
   assert.equal(unchanged.version, 1);
 
   const fields = [...first.fields, field('clean', 'yesNo', { required: true })];

@@ -11,22 +11,30 @@ import { getForm } from './forms.js';
 
 const CONTENT = ['title', 'description', 'language', 'translations', 'fields'];
 
-const isSet = (value) => value != null && value !== '' && !isDeepStrictEqual(value, {});
+const isEmpty = (value) =>
+  value == null || value === '' || (typeof value === 'object' && Object.values(value).every(isEmpty));
 
-/** A field as it is stored: with an id, and without empty keys, so that saving it unchanged changes nothing. */
-const storedField = ({ id = newId(), ...field }) => ({
-  id,
-  ...Object.fromEntries(Object.entries(field).filter(([, value]) => isSet(value))),
-});
+/** Without its empty keys at any depth, so that saving a form unchanged changes nothing, however it is spelled. */
+function compact(value) {
+  if (typeof value !== 'object' || Array.isArray(value)) return value;
+  const kept = Object.entries(value).filter(([, part]) => !isEmpty(part));
+  return Object.fromEntries(kept.map(([key, part]) => [key, compact(part)]));
+}
+
+const storedField = ({ id = newId(), ...field }) => ({ id, ...compact(field) });
+
+// A language counts as offered even before its title is translated.
+const storedTranslations = (translations) =>
+  Object.fromEntries(Object.entries(translations).map(([tag, words]) => [tag, compact(words)]));
 
 /** The form after `changes`. Changing what a frozen version asks starts the next version. */
-function revise(before, { status = before.status, fields, ...changes }) {
-  const sent = JSON.parse(JSON.stringify({ ...changes, fields: fields?.map(storedField) }));
-  const after = { ...before, ...sent, status };
+function revise(before, { fields = before.fields, translations = before.translations, ...changes }) {
+  const content = { fields: fields.map(storedField), translations: storedTranslations(translations) };
+  const after = { ...before, ...changes, ...content };
   if (before.frozen && CONTENT.some((key) => !isDeepStrictEqual(after[key], before[key]))) {
     Object.assign(after, { version: before.version + 1, frozen: false, published: false });
   }
-  if (status !== 'published') return after;
+  if (after.status !== 'published') return after;
   if (!after.fields.length) throw invalid({ fields: problem('forms:problems.noFields') });
   return { ...after, frozen: true, published: true };
 }

@@ -40,7 +40,7 @@ function PictureGrid({ pictures }) {
               className="flex-1 items-center justify-center bg-input"
             >
               <Icon icon={ImageIcon} />
-              <AuthorizedImage file={file} />
+              <AuthorizedImage file={file} contentFit={file.width ? 'cover' : 'contain'} />
               {hidden > 0 && file === tiles.at(-1) && (
                 <View className="absolute inset-0 items-center justify-center bg-scrim">
                   <Text variant="strong">{t('common:andMore', { number: hidden })}</Text>

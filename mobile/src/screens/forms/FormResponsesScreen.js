@@ -5,13 +5,14 @@ import Table from 'lucide-react-native/icons/table';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { useDownload } from '@/api/files';
 import { useFormToFill, useResponseSummary } from '@/api/forms';
 import { ActionMenu } from '@/components/ActionMenu';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { FilterChips } from '@/components/FilterChips';
+import { IconButton } from '@/components/IconButton';
 import { QueryFallback } from '@/components/query/QueryFallback';
 import { DetailScreen } from '@/components/screen/DetailScreen';
 import { ResponseTable } from './components/ResponseTable';
@@ -19,37 +20,34 @@ import { Tallies } from './components/Tallies';
 import { useFormActions } from './hooks/useFormActions';
 
 const VIEWS = { table: Table, summary: ChartBar };
+const SPINNER = { margin: 12 };
+
+function ExportButton({ id, selection, title }) {
+  const { t } = useTranslation('forms');
+  const download = useDownload();
+  const start = () =>
+    download.mutate({ path: `/forms/${id}/export`, params: selection, name: `${title}.csv` });
+  if (download.isPending)
+    return <ActivityIndicator aria-label={t('common:loading')} size={20} style={SPINNER} />;
+  return <IconButton icon={Download} tone="accent" label={t('responses.export')} onPress={start} />;
+}
 
 function Results({ id, selection, summary, onVersion }) {
   const { t } = useTranslation('forms');
   const [view, setView] = useState('table');
-  const download = useDownload();
   const views = Object.entries(VIEWS).map(([value, icon]) => ({
     value,
     icon,
     label: t(`responses.${value}`),
   }));
-  const versions = summary.versions.map(({ version, count }) => ({
+  const versions = summary.versions.map(({ version }) => ({
     value: version,
-    count,
     label: t('version', { version }),
   }));
-  const exportAll = () =>
-    download.mutate({ path: `/forms/${id}/export`, params: selection, name: `${summary.title}.csv` });
   return (
     <>
       <View className="gap-1 px-4 pb-2">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <FilterChips label={t('responses.title')} options={views} value={view} onChange={setView} />
-          <Button
-            variant="text"
-            size="small"
-            icon={Download}
-            label={t('responses.export')}
-            busy={download.isPending}
-            onPress={exportAll}
-          />
-        </View>
+        <FilterChips label={t('responses.title')} options={views} value={view} onChange={setView} />
         {versions.length > 1 && (
           <FilterChips
             label={t('responses.version')}
@@ -85,7 +83,12 @@ export default function FormResponsesScreen({ route: { params }, navigation }) {
       scroll={false}
       title={summary?.title ?? t('responses.title')}
       subtitle={summary && t('responseCount', { count: summary.total })}
-      actions={<ActionMenu actions={actions} />}
+      actions={
+        <>
+          {summary?.visible > 0 && <ExportButton id={id} selection={selection} title={summary.title} />}
+          <ActionMenu actions={actions} />
+        </>
+      }
     >
       {!summary && (
         <View className="flex-1 px-4">

@@ -11,6 +11,7 @@ import { Button } from '@/components/Button';
 import { TextField } from '@/components/fields/TextField';
 import { FilterChips } from '@/components/FilterChips';
 import { formBuilt } from '@/components/forms/FormPicker';
+import { IconButton } from '@/components/IconButton';
 import { PeopleField } from '@/components/people/PeopleField';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
 import { useFinish } from '@/hooks/useDiscardGuard';
@@ -52,6 +53,8 @@ export function Builder({ saved, initial = saved, pickerId }) {
     label: t(isPublished ? 'builder.publishChanges' : 'builder.publish'),
     onPress: saveAs('published', leaveWith('builder.published')),
   };
+  // The tabs scroll away with a long form, so the header leads to the preview and back.
+  const otherTab = tab === 'preview' ? 'build' : 'preview';
   const tabs = Object.entries(TABS).map(([value, icon]) => ({
     value,
     icon,
@@ -61,6 +64,13 @@ export function Builder({ saved, initial = saved, pickerId }) {
   return (
     <ComposerScreen
       title={t(saved ? 'builder.editTitle' : 'new')}
+      actions={
+        <IconButton
+          icon={TABS[otherTab]}
+          label={t(`builder.tabs.${otherTab}`)}
+          onPress={() => setTab(otherTab)}
+        />
+      }
       scrollRef={scrollRef}
       dirty={form.formState.isDirty}
       submit={{ ...(pickerId ? attach : publish), busy }}

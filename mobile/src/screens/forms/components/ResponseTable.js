@@ -14,7 +14,7 @@ import { answerText } from './answerText';
 
 // Every row draws all of its columns. The rest of a long form is in the response itself, and in the export.
 const MAX_ANSWER_COLUMNS = 20;
-const WIDTHS = { person: 160, version: 84, received: 132, answer: 168 };
+const WIDTHS = { person: 144, version: 68, received: 116, answer: 168 };
 const UNPADDED = { paddingBottom: 24 };
 
 function Cell({ kind, children }) {

@@ -21,8 +21,9 @@ export function useBuilder(id, initial) {
   const scrollRef = useRef(null);
   const openRef = useRef(null);
 
-  // The field that was open above has just closed, so the page has moved.
-  useEffect(() => scrollToView(scrollRef.current, openRef.current), [opened]);
+  // Another tab starts at its top, or at the open field. Opening one closes another, which moves the page.
+  useEffect(() => void scrollRef.current?.scrollTo({ y: 0, animated: false }), [tab]);
+  useEffect(() => scrollToView(scrollRef.current, openRef.current), [tab, opened]);
 
   function showProblems(errors) {
     setTab('build');
