@@ -123,7 +123,7 @@ test('a photo must be the own upload, a picture, and at most 10 MB', async () =>
     .png({ compressionLevel: 0 })
     .toBuffer();
   const refusals = [
-    [storeManager, photo, /yourself/],
+    [owner, photo, /yourself/],
     [mia, await mia.upload('a.txt', Buffer.from('text')), /picture/],
     [mia, { url: 'https://example.test/a.png' }, /picture/],
     [mia, await mia.upload('noise.png', noise), /10 MB/],
