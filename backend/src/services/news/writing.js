@@ -101,7 +101,11 @@ export async function saveArticle(ctx, before, texts, { changes, translations = 
       publishedAt: item.publishedAt,
     },
     ...(await holdArticleFiles(ctx, edited, newTexts)),
-    ...(justPublished && { readTracking: ctx.actor.organization.readTracking, publishAt: null }),
+    ...(justPublished && {
+      readTracking: ctx.actor.organization.readTracking,
+      publishAt: null,
+      ackRevision: edited.revision,
+    }),
   };
   await updateArticle(ctx, after);
   if (justPublished || (after.publishedAt && after.revision > before.revision)) {

@@ -22,7 +22,7 @@ import { ArticleActions, ReachRow } from './components/ArticleManagement';
 import { ArticlePills } from './components/ArticlePills';
 import { LanguageBar } from './components/LanguageBar';
 
-const COVER = { aspectRatio: 2 };
+const COVER = { aspectRatio: 2.4 };
 
 function useMarkRead({ id, orgId, unread }) {
   const isDue = useIsFocused() && unread;

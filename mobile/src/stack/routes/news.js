@@ -5,6 +5,7 @@ const forManagers = (name, path, options) => ({
   path,
   tab: 'News',
   allow: isManager,
+  hideTabs: true,
   load: async () => ({ default: (await import('@/screens/news/managerScreens'))[`${name}Screen`] }),
   ...options,
 });

@@ -35,12 +35,8 @@ function Picture({ src, alt }) {
   );
 }
 
-function Run({ children }) {
-  return (
-    <Text selectable language={use(ArticleContext).language} style={MARKDOWN_STYLES.textgroup}>
-      {children}
-    </Text>
-  );
+function Run(props) {
+  return <Text language={use(ArticleContext).language} style={MARKDOWN_STYLES.textgroup} {...props} />;
 }
 
 const heading = (node, children) => (
@@ -64,9 +60,9 @@ function listItem(node, children, [list]) {
     list.type === 'ordered_list' ? `${formatNumber((list.attributes.start ?? 1) + node.index)}.` : '•';
   return (
     <View key={node.key} className="flex-row gap-2">
-      <Text tone="accent" weight="semibold" className="min-w-5 text-center" style={MARKDOWN_STYLES.textgroup}>
+      <Run tone="accent" weight="semibold" className="min-w-5 text-center">
         {marker}
-      </Text>
+      </Run>
       <View className="flex-1 gap-1.5">{children}</View>
     </View>
   );
@@ -77,7 +73,11 @@ const RULES = {
   link,
   list_item: listItem,
   blocklink: (node, children) => <View key={node.key}>{children}</View>,
-  textgroup: (node, children) => <Run key={node.key}>{children}</Run>,
+  textgroup: (node, children) => (
+    <Run key={node.key} selectable>
+      {children}
+    </Run>
+  ),
   image: ({ key, attributes }) => <Picture key={key} {...attributes} />,
   table: (node, children) => (
     <ScrollView key={node.key} horizontal focusable contentContainerClassName="grow">
