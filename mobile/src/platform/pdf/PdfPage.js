@@ -32,14 +32,16 @@ function Drawing({ pdf, number, width, onShape, onError }) {
   const fail = useEffectEvent(onError);
 
   useEffect(() => {
+    // React empties the ref before it runs the clean-up below.
+    const surface = canvas.current;
     let isWanted = true;
     let page;
     let rendering;
     async function show() {
       page = await pdf.getPage(number);
       if (!isWanted) return;
-      rendering = draw(page, canvas.current, width);
-      tellShape(canvas.current.width / canvas.current.height);
+      rendering = draw(page, surface, width);
+      tellShape(surface.width / surface.height);
       const [{ items }] = await Promise.all([page.getTextContent(), rendering.promise]);
       setText(items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join(''));
     }
