@@ -32,7 +32,11 @@ async function answersTo(person) {
   const answers = {};
   async function ask(path) {
     const { status, json, bytes } = await person.raw('GET', path);
-    answers[path] = { status, body: json ?? bytes };
+    // Exports link to their server, and each server of this test has a port of its own.
+    answers[path] = {
+      status,
+      body: json ?? bytes.toString('latin1').replaceAll(/127\.0\.0\.1:\d+/g, 'server'),
+    };
     return json?.data?.items?.[0]?.id;
   }
   for (const list of routes.filter((path) => !path.includes('{'))) {
