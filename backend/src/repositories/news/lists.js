@@ -99,11 +99,11 @@ export function listPublished(ctx, options) {
 export const searchPublished = (ctx, options) =>
   cardsOf(ctx, newestPublished(ctx.actor, options, matches('a.item_id', options.q)), options);
 
-/** Nobody needs to read what they wrote themselves. */
+/** Nobody needs to read what they wrote themselves. CASE looks the author up only for what is unread. */
 const unread = (actor) => sql`(
   select * from ${feedOf(actor, { kind: 'article', as: 'reader', limit: UNREAD_WINDOW })} recent
-  where ${readAt(actor, 'recent.item_id')} is null
-    and (select i.author_id from items i where i.id = recent.item_id) <> ${actor.userId})`;
+  where case when ${readAt(actor, 'recent.item_id')} is null
+    then (select i.author_id from items i where i.id = recent.item_id) <> ${actor.userId} end)`;
 
 export function listUnread(ctx, options) {
   const rows = sql`(select * from ${unread(ctx.actor)} u
