@@ -55,6 +55,7 @@ export const useSaveTranslation = (id, language) =>
   useOrgMutation({
     request: (api, translation) => api.put(`/news/${id}/translations/${language}`, translation),
     refresh,
+    quiet: true,
   });
 
 export const useDeleteTranslation = (id, language) =>

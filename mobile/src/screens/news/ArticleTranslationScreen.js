@@ -91,6 +91,9 @@ function Translator({ article, language }) {
   const submitting = useSubmit(form, saving, { label, done: () => t('common:saved') });
   const actions = useTranslationActions(source, language, form);
 
+  const isOvertaken = saving.error?.code === 'TRANSLATION_EDIT_CONFLICT';
+  const failure = saving.error && !isOvertaken && <Banner tone="danger" message={saving.error.message} />;
+
   function resolveConflict({ keepOwn }) {
     if (keepOwn) form.setValue('version', stored?.version ?? 0);
     else form.reset(valuesOf(stored, source.revision));
@@ -102,6 +105,7 @@ function Translator({ article, language }) {
       wide
       title={languageName(language)}
       actions={<ActionMenu actions={actions} />}
+      notice={failure}
       {...submitting}
     >
       {stored?.outdated && (
@@ -139,7 +143,7 @@ function Translator({ article, language }) {
           />
         </View>
       </View>
-      {saving.error?.code === 'TRANSLATION_EDIT_CONFLICT' && (
+      {isOvertaken && (
         <ConflictSheet
           text={valuesOf(stored)}
           language={language}
