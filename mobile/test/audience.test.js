@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 import { queryClient } from '@/api/cache/queryClient';
 import { AudienceField } from '@/components/audience/AudienceField';
 import { KitProvider } from '@/components/KitProvider';
+import { PeopleField } from '@/components/people/PeopleField';
 import { store } from '@/redux/store';
 import { groupTree } from '@/utils/groupTree';
 
@@ -16,18 +17,18 @@ function Picker({ initial }) {
   return <AudienceField value={audience} onChange={setAudience} />;
 }
 
-async function renderPicker(person, initial) {
+async function renderAs(person, field) {
   await renderApp(person, 'More');
   render(
     <Provider store={store}>
       <QueryClientProvider client={queryClient}>
-        <KitProvider>
-          <Picker initial={initial} />
-        </KitProvider>
+        <KitProvider>{field}</KitProvider>
       </QueryClientProvider>
     </Provider>,
   );
 }
+
+const renderPicker = (person, initial) => renderAs(person, <Picker initial={initial} />);
 
 const offered = () => screen.getAllByRole('checkbox').map(({ props }) => props.accessibilityLabel);
 
@@ -116,4 +117,13 @@ test('a tree of 2,000 groups lists only what is open, and is searched whole', ()
     'Store 42',
   ]);
   expect(tree.search('1979 STORE').map(({ group }) => tree.pathTo(group))).toEqual(['Region 19']);
+});
+
+test('the people field offers managers only, and hands back their ids', async () => {
+  const onChange = jest.fn();
+  await renderAs(org.admin, <PeopleField managersOnly label="Co-owners" onChange={onChange} />);
+  await press(/^Co-owners/);
+  await press('Ada Admin', 'checkbox');
+  expect(offered()).toEqual(['Ada Admin']);
+  expect(onChange).toHaveBeenCalledWith([org.admin.id]);
 });

@@ -31,6 +31,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
-  default: () => null,
+  default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
