@@ -32,9 +32,16 @@ export function presentCard(actor, article, language = actor.language) {
   const { status, pinned, requiresAck, publishedAt, publishAt, updatedAt, cover, revision, tally } = article;
   const shown = shownText(article, article.texts, language);
   const isReader = isReaderOf(actor, article);
-  return {
-    ...presentItem(actor, article),
-    ...{ status, pinned, requiresAck, publishedAt, publishAt, updatedAt, cover, revision },
+  // Assigned and not spread: spreading was a third of the server's work on a list.
+  return Object.assign(presentItem(actor, article), {
+    status,
+    pinned,
+    requiresAck,
+    publishedAt,
+    publishAt,
+    updatedAt,
+    cover,
+    revision,
     title: shown.title,
     excerpt: shown.excerpt,
     language: article.language,
@@ -46,8 +53,8 @@ export function presentCard(actor, article, language = actor.language) {
     readAt: article.readAt,
     awaitsAck: isReader && requiresAck && !article.acknowledgedAt,
     acknowledgedAt: article.acknowledgedAt,
-    ...(seesTotals(actor) && tally && { reach: presentReach(tally) }),
-  };
+    reach: seesTotals(actor) && tally ? presentReach(tally) : undefined,
+  });
 }
 
 /** With every language, so that a reader can switch between them offline. */
