@@ -19,17 +19,18 @@ function TabButton({ tab, selected, rail, onPress }) {
       aria-selected={selected}
       label={count ? t('waiting', { name, number: count }) : name}
       onPress={onPress}
-      className={clsx('items-center gap-0.5 py-2', !rail && 'flex-1')}
+      className={clsx('flex-col-reverse items-center justify-end gap-0.5 py-2', !rail && 'flex-1')}
     >
+      {/* First in reading order, so that the visible name and count match the spoken label. */}
+      <Text variant="caption" weight="semibold" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {name}
+      </Text>
       <View
         className={clsx('h-8 w-14 items-center justify-center rounded-full', selected && 'bg-accent-tint')}
       >
         <Icon icon={tab.icon} tone={tone} size={22} />
         <CountBadge count={count} className="absolute -top-1 start-8" />
       </View>
-      <Text variant="caption" weight="semibold" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {name}
-      </Text>
     </Touchable>
   );
 }

@@ -24,7 +24,7 @@ export function AuthPage({ icon, title, subtitle, children }) {
               {icon ? (
                 <Icon icon={icon} tone="accent" size={36} />
               ) : (
-                <Image source={appMark} alt="Crewline" style={MARK} />
+                <Image source={appMark} accessibilityLabel="Crewline" style={MARK} />
               )}
             </View>
             <Text variant="title" className="text-center">
