@@ -1,5 +1,5 @@
 import { storageOf } from '@/platform/storage';
-import { SESSION_HEADERS, withCredentialsLock } from '@/platform/vault';
+import { SESSION_HEADERS, signInChangedElsewhere, withCredentialsLock } from '@/platform/vault';
 import { membershipsLoaded, signedIn, signedOut } from '@/redux/sessionSlice';
 import { currentUserId, store, storeRestored } from '@/redux/store';
 import { createEmitter } from '@/utils/emitter';
@@ -37,6 +37,13 @@ export async function endSession(reason) {
 }
 
 refreshRefused.subscribe(endSession);
+
+// On its way out, this tab would save again what the other one has just deleted.
+signInChangedElsewhere.subscribe(() => {
+  closeCache();
+  closeDrafts();
+  return eraseCache(currentUserId());
+});
 
 /** Picks up where the app was closed. It asks the server nothing, so it works offline. */
 export async function restoreSession() {

@@ -1,5 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
+import { createEmitter } from '@/utils/emitter';
+
 const KEY = 'crewline.credentials';
 // A background refresh must be able to read it while the phone is locked; a backup must not carry it.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -13,6 +15,9 @@ export const writeCredentials = (credentials) =>
   SecureStore.setItemAsync(KEY, JSON.stringify(credentials), OPTIONS);
 
 export const eraseCredentials = () => SecureStore.deleteItemAsync(KEY, OPTIONS);
+
+/** Never fires on a phone, which has no other tabs. */
+export const signInChangedElsewhere = createEmitter();
 
 let lastHolder = Promise.resolve();
 
