@@ -127,7 +127,7 @@ test('an attachment over 25 MB is refused before uploading, and a failed upload 
 
 test("a form that is built from a task's picker comes back as its choice", async () => {
   await renderApp(await org.addPerson('Sam', { role: 'manager' }), 'TaskComposer');
-  await press('Form');
+  await press(/^Form\b/);
   await press('New form');
   await press('Add field');
   await press('Signature');
