@@ -2,6 +2,14 @@ export const ASSIGNMENT_STATES = ['open', 'overdue', 'done'];
 export const COMPLETIONS = ['everyone', 'onePerLocation'];
 export const FREQUENCIES = ['daily', 'weekly', 'monthly'];
 
+export const TASK_LIMITS = {
+  description: 10_000,
+  checklist: 100,
+  checklistText: 500,
+  reason: 1000,
+  days: 31,
+};
+
 /** Whether the first answer from a location settles the task for everyone there. */
 export const isPerLocation = (task) => task.completion === 'onePerLocation';
 

@@ -99,7 +99,11 @@ export const breakdown = record({
   ),
 });
 
-export const assignee = assignment.shape({ person, locationNames: arrayOf(string) });
+export const assignee = assignment.shape({
+  person,
+  locationNames: arrayOf(string),
+  answeredForLocation: boolean,
+});
 
 export const assignmentHistory = assignee.shape({
   locations: arrayOf(location),

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits.js';
-import { COMPLETIONS, FREQUENCIES } from '../tasks.js';
+import { COMPLETIONS, FREQUENCIES, TASK_LIMITS } from '../tasks.js';
 import { problem, yup } from '../validation.js';
 import {
   attachments,
@@ -15,14 +15,6 @@ import {
   text,
 } from './common.js';
 import { byLanguage } from './translations.js';
-
-export const TASK_LIMITS = {
-  description: 10_000,
-  checklist: 100,
-  checklistText: 500,
-  reason: 1000,
-  days: 31,
-};
 
 const TIME_OF_DAY = /^([01]\d|2[0-3]):[0-5]\d$/;
 const wrong = (key) => problem(`tasks:problems.${key}`);

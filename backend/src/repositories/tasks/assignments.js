@@ -33,7 +33,9 @@ export function listAssignees({ db, orgId, now }, taskId, filters) {
   return rowsOf(
     db,
     sql`select a.*, m.sort_name, ${personJson(now)} as person,
-          array(select name from groups where id = any(a.location_ids) order by sort_name) as location_names
+          array(select name from groups where id = any(a.location_ids) order by sort_name) as location_names,
+          (select count(*) > 0 from task_locations l where l.task_id = a.task_id
+            and l.location_id = any(a.location_ids) and a.user_id = any(l.answered_by)) as answered_for_location
         from assignments a join memberships m on m.org_id = ${orgId} and m.user_id = a.user_id
         where a.task_id = ${taskId} and ${inScope(orgId, 'a.user_id', scope)}
           ${andIf(state, () => inState(state, clock))}

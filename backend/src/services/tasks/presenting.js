@@ -25,6 +25,7 @@ export const presentAssignee = (ctx, task, row) => ({
   ...presentAssignment(ctx, task, row),
   person: row.person,
   locationNames: row.locationNames,
+  answeredForLocation: row.answeredForLocation,
 });
 
 /** A location as it stands for one of its people: `answered` says whether they gave an answer themselves. */
