@@ -1,25 +1,26 @@
 import { CommonActions, StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import i18next from 'i18next';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { askBeforeUnload } from '@/platform/unload';
 import { confirm } from '@/utils/confirm';
 
+export const confirmDiscard = () =>
+  confirm({
+    title: i18next.t('discard.title'),
+    message: i18next.t('discard.message'),
+    confirmLabel: i18next.t('discard.confirm'),
+    cancelLabel: i18next.t('discard.cancel'),
+    destructive: true,
+  });
+
 /** While `dirty`, leaving the screen asks first. */
 export function useDiscardGuard(dirty) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   useEffect(() => (dirty ? askBeforeUnload() : undefined), [dirty]);
 
   usePreventRemove(dirty, async ({ data: { action } }) => {
-    const question = {
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      destructive: true,
-    };
-    if (action.finished || (await confirm(question))) navigation.dispatch(action);
+    if (action.finished || (await confirmDiscard())) navigation.dispatch(action);
   });
 }
 
