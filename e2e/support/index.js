@@ -67,6 +67,8 @@ export async function useApp(env) {
       timezoneId: 'Europe/Berlin',
       // It would download every file of the app for each page. A test of offline starts passes 'allow'.
       serviceWorkers: 'block',
+      // Headless Chromium denies them otherwise, and every screen would carry the banner about that.
+      permissions: ['notifications'],
       storageState: person ? await signedInState(server, person) : undefined,
       ...options,
     });

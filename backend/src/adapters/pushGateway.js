@@ -27,7 +27,7 @@ function toNotifications(config, subject, pushes) {
         // A second push about the same thing replaces the first. For Android, "topic" would mean a broadcast.
         ...(platform === 'ios'
           ? { topic: config.pushIosTopic, collapse_id: subject.id, sound: 'default' }
-          : { android: { priority: 'high', notification: { tag: subject.id } } }),
+          : { android: { priority: 'high', notification: { tag: subject.id, channel_id: 'default' } } }),
       });
     }
     batches.get(key).push(pushToken);

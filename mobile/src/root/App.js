@@ -6,10 +6,12 @@ import { useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import { queryClient } from '@/api/cache/queryClient';
+import { noticeGrownCounts } from '@/api/notifications/unread';
 import { restoreSession } from '@/api/session';
 import { KitProvider } from '@/components/KitProvider';
 import { keepAppFiles } from '@/platform/appFiles';
 import { reportError, startCrashReports } from '@/platform/crashReports';
+import { defineBackgroundRefresh } from '@/platform/push/backgroundRefresh';
 import { store } from '@/redux/store';
 
 import { ErrorBoundary } from './ErrorBoundary';
@@ -18,6 +20,7 @@ import { Root } from './Root';
 SplashScreen.preventAutoHideAsync();
 startCrashReports();
 keepAppFiles();
+defineBackgroundRefresh(noticeGrownCounts);
 
 export default function App() {
   const [isRestored, setRestored] = useState(false);

@@ -15,6 +15,16 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => require('./media').imageManipulator);
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
 jest.mock('react-native-signature-canvas', () => require('./media').SignatureCanvas);
+jest.mock('@/platform/push/channel', () => ({
+  pushChannel: require('@/platform/push/local').createLocalPushChannel(require('react-native').Platform.OS),
+}));
+jest.mock('expo-task-manager', () => ({
+  defineTask: (_name, run) => (require('./device').device.refreshInBackground = run),
+}));
+jest.mock('expo-background-task', () => ({
+  registerTaskAsync: async () => {},
+  BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
+}));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 

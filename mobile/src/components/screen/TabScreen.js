@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { CountBadge } from '../CountBadge';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { NotificationsOffBanner } from '../NotificationsOffBanner';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { Screen } from './Screen';
@@ -50,6 +51,7 @@ function TabHeader({ title }) {
 export function TabScreen({ title, action, children, ...props }) {
   return (
     <Screen header={<TabHeader title={title} />} {...props}>
+      <NotificationsOffBanner />
       {children}
       {action && <FloatingButton {...action} />}
     </Screen>

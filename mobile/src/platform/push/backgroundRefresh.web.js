@@ -1,0 +1,4 @@
+// A closed page runs nothing.
+export const defineBackgroundRefresh = () => {};
+
+export const scheduleBackgroundRefresh = async () => {};
