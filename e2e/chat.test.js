@@ -109,9 +109,9 @@ test('a group chat: starting, typing, files, editing and deleting', async () => 
   });
   await see(phone, 'film.bin is too large. The limit is 25 MB.');
   await attach('Choose photo', { name: 'cabinet.png', mimeType: 'image/png', buffer: await picture() });
-  await see(phone, 'cabinet.jpg');
+  await see(phone, 'cabinet.png');
   await press(phone, 'Send');
-  await desk.getByRole('button', { name: 'View cabinet.jpg' }).waitFor();
+  await desk.getByRole('button', { name: 'View cabinet.png' }).waitFor();
 
   await phone.getByRole('img', { name: 'Sent' }).click();
   await press(phone, 'Edit');
