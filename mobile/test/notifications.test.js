@@ -43,8 +43,8 @@ async function withTwoJobs() {
 test('a notification follows the preferences of its organization, and a tap opens its item there', async () => {
   const { shop, clinic, mia, writeIn } = await withTwoJobs();
   await renderApp(mia, 'NotificationSettings');
-  await waitFor(() => expect(screen.getAllByRole('switch', { name: 'Chat' })).toHaveLength(2));
-  fireEvent(screen.getAllByRole('switch', { name: 'Chat' })[0], 'valueChange', false);
+  await waitFor(() => expect(screen.getAllByLabelText('Chat')).toHaveLength(2));
+  fireEvent(screen.getAllByLabelText('Chat')[0], 'valueChange', false);
   await waitFor(async () => expect((await mia.get('/notification-preferences')).chat).toBe(false));
   await waitFor(() => expect(isSocketIn(shop.id)).toBe(true));
 
