@@ -46,6 +46,8 @@ export async function createApp(runtime, { onReply, extendApp }) {
     encodings: ['gzip'],
     zlibOptions: { level: 1 },
     globalDecompression: false,
+    // A trip to the thread pool costs more than compressing a page of a list.
+    syncThreshold: 64 * 1024,
   });
   await extendApp?.(app, runtime);
 
