@@ -17,13 +17,13 @@ const refuse = (key, values) =>
   void showToast({ message: i18next.t(`files:${key}`, values), tone: 'danger' });
 
 /** The file as it can be sent, or nothing once the person has been told why not. */
-async function prepare(picked, asPhoto) {
+async function prepare(picked, asPhoto, maxBytes) {
   const { name } = picked;
   if (picked.sizeBytes === 0) return refuse('empty');
   const file =
     asPhoto || NEEDS_CONVERTING.test(picked.mime) ? await compressPhoto(picked).catch(() => null) : picked;
   if (!file) return refuse('unreadablePicture');
-  const limit = asPhoto ? LIMITS.photoBytes : LIMITS.fileBytes;
+  const limit = asPhoto ? LIMITS.photoBytes : maxBytes;
   return file.sizeBytes > limit ? refuse('tooLarge', { name, megabytes: megabytes(limit) }) : file;
 }
 
@@ -31,7 +31,7 @@ async function prepare(picked, asPhoto) {
  * The ways to pick a file, each as a Button's or a menu action's props: `camera` (false at a desk), `photos` and
  * `documents`. `onPicked` gets at most `limit` files of `{ uri, name, mime, sizeBytes }`, all within the size limits.
  */
-export function usePickFile({ onPicked, limit = 1 }) {
+export function usePickFile({ onPicked, limit = 1, maxBytes = LIMITS.fileBytes }) {
   const { t } = useTranslation('files');
 
   const pickWith = (picker, asPhoto) => async () => {
@@ -40,7 +40,7 @@ export function usePickFile({ onPicked, limit = 1 }) {
       if (picked.length > limit) refuse('tooMany', { max: limit });
       const files = [];
       // One at a time: each photo is a full bitmap in memory while it is compressed.
-      for (const file of picked.slice(0, limit)) files.push(await prepare(file, asPhoto));
+      for (const file of picked.slice(0, limit)) files.push(await prepare(file, asPhoto, maxBytes));
       if (files.some(Boolean)) await onPicked(files.filter(Boolean));
     } catch (error) {
       if (error.code in PICKER_PROBLEMS) refuse(PICKER_PROBLEMS[error.code]);

@@ -2,7 +2,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { memberChangesSchema } from '#domain/schemas/members.js';
 import { useChangeMember, useMember } from '@/api/members';
+import { Banner } from '@/components/Banner';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
+import { DetailScreen } from '@/components/screen/DetailScreen';
 import { QueryScreen } from '@/components/screen/QueryScreen';
 import { useSubmit } from '@/hooks/useSubmit';
 import { schemaResolver } from '@/i18n/validation';
@@ -14,7 +16,11 @@ function MemberForm({ member }) {
   const { t } = useTranslation('admin');
   const form = useForm({
     resolver: schemaResolver(memberChangesSchema),
-    values: { role: member.role, groupIds: member.groupIds },
+    values: {
+      role: member.role,
+      groupIds: member.groupIds,
+      accessEndsAt: member.status === 'active' ? member.accessEndsAt : null,
+    },
     resetOptions: { keepDirtyValues: true },
   });
   const saving = useSubmit(form, useChangeMember(member.userId), {
@@ -30,11 +36,22 @@ function MemberForm({ member }) {
   );
 }
 
+function LinkedMember({ member }) {
+  const { t } = useTranslation('admin');
+  return (
+    <DetailScreen title={t('member.title')}>
+      <MemberCard member={member} />
+      <Banner message={t('partners:linkedMember')} />
+      <StandingActions member={member} />
+    </DetailScreen>
+  );
+}
+
 export default function MemberScreen({ route }) {
   const { t } = useTranslation('admin');
   return (
     <QueryScreen query={useMember(route.params.id)} title={t('member.title')}>
-      {(member) => <MemberForm member={member} />}
+      {(member) => (member.linked ? <LinkedMember member={member} /> : <MemberForm member={member} />)}
     </QueryScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isPartner, ROLES } from '#domain/roles.js';
 import { GroupsField } from '@/components/audience/GroupsField';
 import { ChoiceField } from '@/components/fields/ChoiceField';
+import { DateField } from '@/components/fields/DateField';
 import { useGroupTree } from '@/hooks/useGroupTree';
 
 /** A form's `role` and `groupIds`. A partner belongs to partner groups only. */
@@ -13,7 +14,7 @@ export function AccessFields({ form }) {
   const partner = isPartner(useWatch({ control, name: 'role' }));
 
   function dropGroupsClosedTo(role) {
-    if (!isPartner(role)) return;
+    if (!isPartner(role)) return form.setValue('accessEndsAt', null);
     const kept = form.getValues('groupIds').filter((id) => tree.byId.get(id)?.kind === 'partner');
     form.setValue('groupIds', kept, { shouldDirty: true });
   }
@@ -38,6 +39,16 @@ export function AccessFields({ form }) {
         partnerOnly={partner}
         hint={partner ? t('partnerGroupsOnly') : undefined}
       />
+      {partner && (
+        <DateField
+          clearable
+          mode="instant"
+          control={control}
+          name="accessEndsAt"
+          label={t('partners:accessEnds')}
+          hint={t('partners:accessEndsHint')}
+        />
+      )}
     </>
   );
 }

@@ -1,0 +1,65 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useTranslation } from 'react-i18next';
+import { useEndLink, useLink } from '@/api/partners';
+import { DetailScreen } from '@/components/screen/DetailScreen';
+import { QueryScreen } from '@/components/screen/QueryScreen';
+import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
+import { confirm } from '@/utils/confirm';
+import { LinkCard } from './components/LinkCard';
+import { LinkPeople } from './components/LinkPeople';
+
+function LinkDetail({ link, navigation }) {
+  const { t } = useTranslation('partners');
+  const end = useEndLink(link.id);
+  const isHost = link.side === 'host';
+
+  async function endLink() {
+    const question = {
+      title: t('end.question'),
+      message: t('end.effect'),
+      confirmLabel: t('end.action'),
+      destructive: true,
+    };
+    if (await confirm(question)) end.mutate();
+  }
+
+  const overview = (
+    <>
+      <LinkCard link={link} />
+      {link.status !== 'ended' && (
+        <SettingsGroup>
+          {isHost && (
+            <SettingsRow
+              icon={SlidersHorizontal}
+              label={t('terms.title')}
+              onPress={() => navigation.navigate('LinkTerms', { id: link.id })}
+            />
+          )}
+          <SettingsRow
+            destructive
+            chevron={false}
+            icon={Unlink}
+            label={t('end.action')}
+            disabled={end.isPending}
+            onPress={endLink}
+          />
+        </SettingsGroup>
+      )}
+    </>
+  );
+  const listsPeople = isHost && link.status === 'active';
+  return (
+    <DetailScreen title={link.groupName} scroll={!listsPeople}>
+      {listsPeople ? <LinkPeople link={link} header={overview} /> : overview}
+    </DetailScreen>
+  );
+}
+
+export default function LinkScreen({ route, navigation }) {
+  return (
+    <QueryScreen query={useLink(route.params.id)}>
+      {(link) => <LinkDetail link={link} navigation={navigation} />}
+    </QueryScreen>
+  );
+}

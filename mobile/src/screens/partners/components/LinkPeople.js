@@ -1,0 +1,79 @@
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDecideOnPeople, useLinkPeople } from '@/api/partners';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FilterChips } from '@/components/FilterChips';
+import { PersonRow } from '@/components/PersonRow';
+import { QueryList } from '@/components/query/QueryList';
+import { formatDate } from '@/i18n/format';
+import { confirm } from '@/utils/confirm';
+
+const STATES = ['approved', 'waiting', 'barred'];
+const MOST_AT_ONCE = 1000;
+
+/** The host's list of the people whom a link brings, to approve or bar. */
+export function LinkPeople({ link, header }) {
+  const { t } = useTranslation('partners');
+  const [state, setState] = useState(link.waitingCount ? 'waiting' : 'approved');
+  const people = useLinkPeople(link.id, state);
+  const decide = useDecideOnPeople(link.id);
+
+  const approve = (chosen) =>
+    decide.mutate({ decision: 'approve', userIds: chosen.map(({ userId }) => userId) });
+  async function bar({ userId, displayName: name }) {
+    const question = {
+      title: t('people.barQuestion', { name }),
+      message: t('people.barEffect'),
+      confirmLabel: t('people.bar'),
+      destructive: true,
+    };
+    if (await confirm(question)) decide.mutate({ decision: 'bar', userIds: [userId] });
+  }
+
+  const listed = people.items.slice(0, MOST_AT_ONCE);
+  const small = { size: 'small', disabled: decide.isPending };
+  return (
+    <QueryList
+      dense
+      query={people}
+      keyExtractor={(person) => person.userId}
+      empty={{ icon: UsersRound, message: t('people.empty') }}
+      header={
+        <>
+          {header}
+          <FilterChips
+            options={STATES.map((value) => ({ value, label: t(`people.${value}`) }))}
+            value={state}
+            onChange={setState}
+          />
+          {state === 'waiting' && listed.length > 1 && (
+            <Button
+              label={t('people.approveListed', { number: listed.length })}
+              busy={decide.isPending}
+              onPress={() => approve(listed)}
+            />
+          )}
+        </>
+      }
+      renderItem={({ item }) => (
+        <Card flush className="gap-2 p-3">
+          <PersonRow
+            person={{ ...item, external: true }}
+            detail={t('people.added', { date: formatDate(item.addedAt) })}
+          />
+          <View className="flex-row flex-wrap justify-end gap-2">
+            {state !== 'barred' && (
+              <Button {...small} variant="secondary" label={t('people.bar')} onPress={() => bar(item)} />
+            )}
+            {state !== 'approved' && (
+              <Button {...small} label={t('people.approve')} onPress={() => approve([item])} />
+            )}
+          </View>
+        </Card>
+      )}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import Activity from 'lucide-react-native/icons/activity';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Link2 from 'lucide-react-native/icons/link-2';
+import Mail from 'lucide-react-native/icons/mail';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { IconText } from '@/components/IconText';
+import { PersonRow } from '@/components/PersonRow';
+import { formatDateTime, formatList, formatRelative } from '@/i18n/format';
+
+export function PartnerCard({ partner, onPress }) {
+  const { t } = useTranslation('partners');
+  const { groups, linked, sources, accessEndsAt, lastActiveAt } = partner;
+  return (
+    <Card onPress={onPress}>
+      <PersonRow
+        person={{ ...partner, external: true }}
+        detail={groups.length ? formatList(groups.map(({ name }) => name)) : t('review.noGroups')}
+      />
+      <View className="gap-1">
+        {!linked && <IconText icon={Mail}>{t('review.invited')}</IconText>}
+        {linked && !sources && <IconText icon={Link2}>{t('review.linked')}</IconText>}
+        {sources?.length > 0 && (
+          <IconText icon={Link2}>{t('review.linkedFrom', { names: sources })}</IconText>
+        )}
+        <IconText icon={CalendarClock}>
+          {accessEndsAt ? t('endsOn', { time: formatDateTime(accessEndsAt) }) : t('review.noEnd')}
+        </IconText>
+        <IconText icon={Activity}>
+          {lastActiveAt
+            ? t('review.lastActive', { time: formatRelative(lastActiveAt) })
+            : t('review.neverActive')}
+        </IconText>
+      </View>
+    </Card>
+  );
+}
