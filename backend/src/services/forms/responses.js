@@ -8,6 +8,7 @@ import { findResponse, listResponseRows } from '#repositories/forms/responses.js
 import { columnsFor } from './columns.js';
 import { presentVersion } from './forms.js';
 import { describeResponses } from './summary.js';
+import { audit } from '../shared/audit.js';
 
 const EXPORT_PAGE = 1000;
 const LEADING_COLUMNS = ['submittedAt', 'filledAt', 'person', 'locations', 'version'];
@@ -31,6 +32,7 @@ export async function exportResponses(caller, formId, query) {
   const { actor, runtime } = caller;
   const read = (work) => caller.transact(work, { readOnly: true });
   const { title, fields } = await read((ctx) => describeResponses(ctx, formId, query));
+  await caller.transact((ctx) => audit(ctx, 'form.exported', formId));
   const t = wordingFor(actor.language, actor.organization.defaultLanguage);
   const { header, cells } = columnsFor(caller, fields);
 

@@ -11,11 +11,11 @@ import { getBreakdown, getReach } from './reach.js';
 
 const ROWS_AT_ONCE = 5000;
 
-async function begin({ actor, transact }, id, action) {
+async function begin({ actor, transact }, id, subject) {
   const article = await transact(async (ctx) => {
     const loaded = await loadArticle(ctx, id);
     followUpScope(ctx.actor, loaded);
-    await audit(ctx, action, id);
+    await audit(ctx, 'article.exported', id, { subject });
     return loaded;
   });
   const t = wordingFor(actor.language, actor.organization.defaultLanguage);
@@ -36,11 +36,7 @@ async function begin({ actor, transact }, id, action) {
 }
 
 export async function exportAcknowledgements(caller, id) {
-  const { article, word, all, personCells, download } = await begin(
-    caller,
-    id,
-    'article.acknowledgementsExported',
-  );
+  const { article, word, all, personCells, download } = await begin(caller, id, 'acknowledgements');
   async function* rows() {
     for await (const record of all(listRecords)) {
       const { acknowledgedAt, revision, language, sourceRevision } = record;
@@ -58,7 +54,7 @@ export async function exportAcknowledgements(caller, id) {
 }
 
 export async function exportReach(caller, id) {
-  const { word, read, all, personCells, download } = await begin(caller, id, 'article.reachExported');
+  const { word, read, all, personCells, download } = await begin(caller, id, 'reach');
   const { tracking, locations, languages } = await read(getBreakdown);
   const total = await read(getReach);
   const row = (kind, names, cell) => {
