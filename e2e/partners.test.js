@@ -43,7 +43,8 @@ test('a contractor is linked to two clients, works for both, and loses both at o
   await screenshot(host, 'link');
 
   const cleaner = await open(cleo);
-  await visit(cleaner, '/my-work');
+  await cleaner.getByRole('button', { name: /Cleaners/ }).click();
+  await cleaner.getByRole('button', { name: /^My work/ }).click();
   await see(cleaner, 'Mop aisle 4');
   await see(cleaner, 'Wipe the tills');
   await cleaners.admin.patch(`/members/${cleo.id}`, { groupIds: [] });
