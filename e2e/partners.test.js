@@ -43,7 +43,6 @@ test('a contractor is linked to two clients, works for both, and loses both at o
   await screenshot(host, 'link');
 
   const cleaner = await open(cleo);
-  await cleaner.getByRole('button', { name: /Cleaners/ }).click();
   await cleaner.getByRole('button', { name: /^My work/ }).click();
   await see(cleaner, 'Mop aisle 4');
   await see(cleaner, 'Wipe the tills');
