@@ -1,7 +1,7 @@
 import { storageOf } from '@/platform/storage';
 import { SESSION_HEADERS, signInChangedElsewhere, withCredentialsLock } from '@/platform/vault';
 import { membershipsLoaded, signedIn, signedOut } from '@/redux/sessionSlice';
-import { currentUserId, store, storeRestored } from '@/redux/store';
+import { currentUserId, saveStoreNow, store, storeRestored } from '@/redux/store';
 import { createEmitter } from '@/utils/emitter';
 import { hideToast } from '@/utils/toast';
 
@@ -65,6 +65,7 @@ export const startSession = (path, data) =>
     await keepTokens(session);
     store.dispatch(signedIn({ user: session.user, activeOrgId: session.orgId ?? null }));
     if (memberships) store.dispatch(membershipsLoaded(memberships));
+    await saveStoreNow();
   });
 
 /** How many queued items and drafts signing out would delete. */

@@ -18,7 +18,11 @@ export const store = configureStore({
     defaults({ immutableCheck: false, serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
 });
 
-export const storeRestored = new Promise((resolve) => persistStore(store, null, resolve));
+let persistor;
+export const storeRestored = new Promise((resolve) => (persistor = persistStore(store, null, resolve)));
+
+/** redux-persist writes on a timer, which a reload can beat. */
+export const saveStoreNow = () => persistor.flush();
 
 export const currentSession = () => store.getState().session;
 
