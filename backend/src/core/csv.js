@@ -2,6 +2,8 @@ import { pipeline } from 'node:stream';
 import { stringify } from 'csv-stringify';
 import { Download } from './download.js';
 
+const NOT_IN_FILE_NAMES = /[\\/:*?"<>|\p{Control}]/gu;
+
 /**
  * Streams `rows` (arrays, from any iterable) as a file that the reader's spreadsheet opens by double click:
  * where the language writes a decimal comma, spreadsheets expect semicolons between cells.
@@ -26,5 +28,9 @@ export function csvDownload({ name, language, header, rows }) {
   });
   // A failure destroys `csv`, which is how the reply learns of it.
   const body = pipeline(rows, csv, () => {});
-  return new Download({ name: `${name}.csv`, mime: 'text/csv; charset=utf-8', body });
+  return new Download({
+    name: `${name.replace(NOT_IN_FILE_NAMES, ' ')}.csv`,
+    mime: 'text/csv; charset=utf-8',
+    body,
+  });
 }

@@ -34,3 +34,6 @@ export function wordingFor(...preferences) {
   if (!translators.has(language)) loadLanguage(language);
   return translators.get(language);
 }
+
+/** In an actor's own language, else in their organization's. */
+export const wordingForActor = (actor) => wordingFor(actor.language, actor.organization.defaultLanguage);

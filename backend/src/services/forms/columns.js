@@ -1,10 +1,10 @@
 import { isChoice } from '#domain/forms/fields.js';
 import { optionLabel } from '#domain/forms/wording.js';
-import { wordingFor } from '#core/wording.js';
+import { wordingForActor } from '#core/wording.js';
 
 /** The `header` of a spreadsheet over worded fields, and `cells(answers)` for one of its rows. */
 export function columnsFor({ actor, runtime }, fields) {
-  const t = wordingFor(actor.language, actor.organization.defaultLanguage);
+  const t = wordingForActor(actor);
   const [yes, no] = [t('forms:csv.yes'), t('forms:csv.no')];
 
   // By the answer's own form, because a field may have had another type in an earlier version.

@@ -1,7 +1,7 @@
 import { csvDownload } from '#core/csv.js';
 import { found } from '#core/errors.js';
 import { allItems, readCursor, toPage } from '#core/paging.js';
-import { wordingFor } from '#core/wording.js';
+import { wordingForActor } from '#core/wording.js';
 import { responseReach, selectResponses } from '#policies/forms.js';
 import { findVersions } from '#repositories/forms/forms.js';
 import { findResponse, listResponseRows } from '#repositories/forms/responses.js';
@@ -33,7 +33,7 @@ export async function exportResponses(caller, formId, query) {
   const read = (work) => caller.transact(work, { readOnly: true });
   const { title, fields } = await read((ctx) => describeResponses(ctx, formId, query));
   await caller.transact((ctx) => audit(ctx, 'form.exported', formId));
-  const t = wordingFor(actor.language, actor.organization.defaultLanguage);
+  const t = wordingForActor(actor);
   const { header, cells } = columnsFor(caller, fields);
 
   async function* rows() {
@@ -49,7 +49,7 @@ export async function exportResponses(caller, formId, query) {
   }
 
   return csvDownload({
-    name: title.replace(/[/\\]/g, '-'),
+    name: title,
     language: actor.language,
     header: [...LEADING_COLUMNS.map((key) => t(`forms:csv.${key}`)), ...header, t('forms:csv.link')],
     rows: rows(),

@@ -1,6 +1,6 @@
 import { csvDownload } from '#core/csv.js';
 import { allItems } from '#core/paging.js';
-import { wordingFor } from '#core/wording.js';
+import { wordingForActor } from '#core/wording.js';
 import { followUpScope } from '#policies/items.js';
 import { loadArticle } from '#policies/news.js';
 import { audit } from '../shared/audit.js';
@@ -18,7 +18,7 @@ async function begin({ actor, transact }, id, subject) {
     await audit(ctx, 'article.exported', id, { subject });
     return loaded;
   });
-  const t = wordingFor(actor.language, actor.organization.defaultLanguage);
+  const t = wordingForActor(actor);
   const word = (key) => t(`news:csv.${key}`);
   const read = (service, query) => transact((ctx) => service(ctx, id, query), { readOnly: true });
   return {

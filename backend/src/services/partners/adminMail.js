@@ -1,5 +1,5 @@
 import { isAdmin } from '#domain/roles.js';
-import { wordingFor } from '#core/wording.js';
+import { wordingForActor } from '#core/wording.js';
 import { findGroups } from '#repositories/members/groups.js';
 import { findMember, listAdminIds } from '#repositories/members/memberships.js';
 import { loadActor } from '../shared/callers.js';
@@ -15,7 +15,7 @@ export async function mailAdmin(runtime, { orgId, userId, topic, groupId, linkId
   const mail = await inOrganization(runtime, orgId, async (ctx) => {
     const actor = await loadActor(ctx, userId);
     if (!isAdmin(actor?.role)) return null;
-    const t = wordingFor(actor.language, actor.organization.defaultLanguage);
+    const t = wordingForActor(actor);
     const [group] = await findGroups(ctx, groupId ? [groupId] : []);
     const link = `${runtime.publicUrl}/admin/${linkId ? `links/${linkId}` : 'partners'}`;
     const values = { ...counts, organization: actor.organization.name, group: group?.name, link };

@@ -3,7 +3,7 @@ import { isPartner } from '#domain/roles.js';
 import { csvDownload } from '#core/csv.js';
 import { found, notFound } from '#core/errors.js';
 import { allItems, readCursor, toPage } from '#core/paging.js';
-import { wordingFor } from '#core/wording.js';
+import { wordingForActor } from '#core/wording.js';
 import { knownPeopleScope } from '#policies/people.js';
 import { listSourceNames } from '#repositories/partners/links.js';
 import * as review from '#repositories/partners/review.js';
@@ -61,7 +61,7 @@ async function reviewPage(ctx, cursor) {
 
 export async function exportReview({ actor, transact }) {
   await transact((ctx) => audit(ctx, 'partners.reviewExported', ctx.orgId));
-  const t = wordingFor(actor.language, actor.organization.defaultLanguage);
+  const t = wordingForActor(actor);
   const word = (key) => t(`partners:review.${key}`);
 
   async function* rows() {

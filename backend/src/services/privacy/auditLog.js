@@ -1,6 +1,6 @@
 import { csvDownload } from '#core/csv.js';
 import { allItems, readCursor, toPage } from '#core/paging.js';
-import { wordingFor } from '#core/wording.js';
+import { wordingForActor } from '#core/wording.js';
 import { listAuditEntries } from '#repositories/shared/audit.js';
 import { audit } from '../shared/audit.js';
 
@@ -14,7 +14,7 @@ export async function listAuditLog(ctx, { area, cursor, limit }) {
 
 export async function exportAuditLog({ actor, transact }) {
   await transact((ctx) => audit(ctx, 'audit.exported', ctx.orgId));
-  const t = wordingFor(actor.language, actor.organization.defaultLanguage);
+  const t = wordingForActor(actor);
   const page = (cursor) =>
     transact((ctx) => listAuditLog(ctx, { cursor, limit: EXPORT_PAGE }), { readOnly: true });
 

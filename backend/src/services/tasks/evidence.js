@@ -1,7 +1,7 @@
 import { isLate, isPerLocation, stateOf, taskClock } from '#domain/tasks.js';
 import { csvDownload } from '#core/csv.js';
 import { allItems, readCursor, toPage } from '#core/paging.js';
-import { wordingFor } from '#core/wording.js';
+import { wordingForActor } from '#core/wording.js';
 import { loadFollowedTask } from '#policies/tasks.js';
 import { listLocationEvidence, listLocationNames, listPersonEvidence } from '#repositories/tasks/evidence.js';
 import { answerColumns } from '../forms/forTasks.js';
@@ -69,9 +69,10 @@ const unitsOf = (transact, id, list) =>
     ),
   );
 
-export async function exportEvidence({ transact, actor: { language } }, id) {
+export async function exportEvidence({ transact, actor }, id) {
+  const { language } = actor;
   const sheet = await transact((ctx) => describeExport(ctx, id));
-  const words = wordingFor(language)('taskExport:words', { returnObjects: true });
+  const words = wordingForActor(actor)('taskExport:words', { returnObjects: true });
   const { title, checklist } = wordingOf(sheet.task, language);
 
   async function* rows() {
@@ -87,7 +88,7 @@ export async function exportEvidence({ transact, actor: { language } }, id) {
 
   const header = [...COLUMNS.map((name) => words.columns[name]), ...checklist.map(({ text }) => text)];
   return csvDownload({
-    name: title.replace(/[\\/:*?"<>|\p{Control}]/gu, ' '),
+    name: title,
     language,
     header: [...header, ...sheet.form.header],
     rows: rows(),
