@@ -32,8 +32,11 @@ export function toActor(membership) {
 /** The values of a route's `access` that need a membership, and the roles that each lets in. */
 export const MEMBER_ACCESS = { member: () => true, staff: isStaff, manager: isManager, admin: isAdmin };
 
+/** A job that acts for someone may find that they no longer have an `actor` at all. */
+export const mayActAs = (actor, access) => Boolean(actor) && MEMBER_ACCESS[access](actor.role);
+
 export function requireAccess(actor, access) {
-  if (!MEMBER_ACCESS[access](actor.role)) throw forbidden();
+  if (!mayActAs(actor, access)) throw forbidden();
 }
 
 export function requireOperator(user) {

@@ -2,6 +2,7 @@ import { audiencePrincipals } from '#domain/audiences.js';
 import { isManager, isPartner } from '#domain/roles.js';
 import { forbidden, found } from '#core/errors.js';
 import { findReadableItem } from '#repositories/items/items.js';
+import { findStandings } from '#repositories/members/memberships.js';
 import { ADMINS } from './actors.js';
 import { EVERYONE, ownGroupsScope } from './people.js';
 
@@ -16,6 +17,12 @@ export const ownsItem = (actor, item) =>
 
 /** An owner who is no longer a manager can still read the item, but no longer runs it. */
 export const managesItem = (actor, item) => isManager(actor.role) && ownsItem(actor, item);
+
+/** Those of these people who can be given an item to run: the active managers. */
+export const eligibleOwners = async (ctx, userIds) =>
+  (await findStandings(ctx, userIds))
+    .filter(({ role, active }) => active && isManager(role))
+    .map(({ userId }) => userId);
 
 export const seesAudience = (actor, item) => !isPartner(actor.role) && ownsItem(actor, item);
 

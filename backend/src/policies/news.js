@@ -30,7 +30,3 @@ export function namingScope(actor, article, state) {
   if (!aboutReading && !article.requiresAck) throw new Refusal('ACK_NOT_ASKED');
   return scope;
 }
-
-/** Whether a follow-up scope covers a location. */
-export const coversLocation = (scope, location) =>
-  scope.everyone || location.path.some((id) => scope.groupIds.includes(id));

@@ -6,6 +6,13 @@ export const EVERYONE = { everyone: true };
 /** The actor, and the people in the actor's own groups and below. */
 export const ownGroupsScope = ({ userId, groupIds }) => ({ userId, groupIds });
 
+/** Whether a figure may be shown that no group bounds, such as the readers of one language. */
+export const coversEveryone = (scope) => Boolean(scope.everyone);
+
+/** Whether a group lies wholly within a scope. */
+export const coversGroup = (scope, { path }) =>
+  scope.everyone || path.some((id) => scope.groupIds.includes(id));
+
 /** Whom the actor can know of: a partner only knows the people in its partner groups. */
 export const knownPeopleScope = (actor) => (isPartner(actor.role) ? ownGroupsScope(actor) : EVERYONE);
 

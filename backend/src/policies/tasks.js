@@ -24,8 +24,6 @@ export function requireRunning(task) {
   if (task.status !== 'sent') throw new Refusal('TASK_NOT_SENT');
 }
 
-export const seesProgress = seesTotals;
-
 /** Schedule, translations and co-owners. */
 export const seesSettings = (actor, task) => !isPartner(actor.role) && ownsItem(actor, task);
 
@@ -33,10 +31,9 @@ export const seesSettings = (actor, task) => !isPartner(actor.role) && ownsItem(
 export const seesWhoActed = (actor, task, userId) =>
   !isPartner(actor.role) || userId === actor.userId || userId === task.authorId;
 
-/** Whether a group, or a task's location, lies wholly within a manager's scope. */
-export const coversGroup = (scope, { path }) =>
-  scope.everyone || path.some((id) => scope.groupIds.includes(id));
+/** Colleagues see who answered for their location, but not the answer. */
+export const seesAnswerOf = (actor, userId) => seesTotals(actor) || userId === actor.userId;
 
 /** Whose history the actor reads: a manager's is that of everyone they follow up, and anyone else's their own. */
 export const historyScope = (actor, task) =>
-  seesTotals(actor) ? followUpScope(actor, task) : { userId: actor.userId, groupIds: [], ownOnly: true };
+  seesTotals(actor) ? followUpScope(actor, task) : { userId: actor.userId, groupIds: [] };

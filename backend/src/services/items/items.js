@@ -1,10 +1,8 @@
 import { EMPTY_AUDIENCE } from '#domain/audiences.js';
-import { isManager } from '#domain/roles.js';
 import { problem } from '#domain/validation.js';
 import { invalid } from '#core/errors.js';
-import { itemPrincipals, managesItem, seesAudience } from '#policies/items.js';
+import { eligibleOwners, itemPrincipals, managesItem, seesAudience } from '#policies/items.js';
 import { deleteItem, insertItem, replaceItem } from '#repositories/items/items.js';
-import { findStandings } from '#repositories/members/memberships.js';
 import { checkAudience, requireRecipients } from '../audiences/audiences.js';
 import { callHooks } from '../shared/hooks.js';
 import { announceChange, announceItemChange } from '../shared/notify.js';
@@ -12,7 +10,7 @@ import { announceChange, announceItemChange } from '../shared/notify.js';
 async function checkCoOwners(ctx, coOwnerIds, before = []) {
   const added = coOwnerIds.filter((id) => !before.includes(id));
   if (!added.length) return;
-  const managers = (await findStandings(ctx, added)).filter(({ role, active }) => active && isManager(role));
+  const managers = await eligibleOwners(ctx, added);
   if (managers.length < added.length) throw invalid({ coOwnerIds: problem('validation:coOwnerNotManager') });
 }
 

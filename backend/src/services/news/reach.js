@@ -1,7 +1,8 @@
 import { aggregateCells, readCurve, SMALLEST_CELL, sumCells } from '#domain/news/cells.js';
 import { Refusal } from '#core/errors.js';
 import { followUpScope } from '#policies/items.js';
-import { coversLocation, loadArticle, trackingOf } from '#policies/news.js';
+import { loadArticle, trackingOf } from '#policies/news.js';
+import { coversEveryone, coversGroup } from '#policies/people.js';
 import * as breakdowns from '#repositories/news/breakdowns.js';
 import { countReach } from '#repositories/news/tallies.js';
 
@@ -27,7 +28,7 @@ async function namedCells(ctx, article) {
 async function presentLocations(ctx, cells, scope) {
   const places = await breakdowns.listLocations(ctx, cells.flatMap(({ keys }) => keys).filter(isPlace));
   const byId = new Map(places.map((place, order) => [place.id, { ...place, order }]));
-  const covered = (key) => (isPlace(key) ? coversLocation(scope, byId.get(key)) : scope.everyone);
+  const covered = (key) => (isPlace(key) ? coversGroup(scope, byId.get(key)) : coversEveryone(scope));
   return cells
     .filter(({ keys }) => keys.every(covered))
     .map(({ keys, ...counts }) => ({
@@ -63,6 +64,6 @@ export async function getBreakdown(ctx, id) {
     tracking,
     curve: [{ at: article.publishedAt, read: 0 }, ...readCurve(periods, ctx.now, named ? 1 : SMALLEST_CELL)],
     locations: (await presentLocations(ctx, cells.locations, scope)).sort(leastReadFirst),
-    languages: scope.everyone ? cells.languages.map(presentLanguages).sort(leastReadFirst) : [],
+    languages: coversEveryone(scope) ? cells.languages.map(presentLanguages).sort(leastReadFirst) : [],
   };
 }

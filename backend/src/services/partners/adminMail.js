@@ -1,5 +1,5 @@
-import { isAdmin } from '#domain/roles.js';
 import { wordingForActor } from '#core/wording.js';
+import { mayActAs } from '#policies/actors.js';
 import { findGroups } from '#repositories/members/groups.js';
 import { findMember, listAdminIds } from '#repositories/members/memberships.js';
 import { loadActor } from '../shared/callers.js';
@@ -14,7 +14,7 @@ export async function tellAdmins(ctx, topic, facts) {
 export async function mailAdmin(runtime, { orgId, userId, topic, groupId, linkId, ...counts }) {
   const mail = await inOrganization(runtime, orgId, async (ctx) => {
     const actor = await loadActor(ctx, userId);
-    if (!isAdmin(actor?.role)) return null;
+    if (!mayActAs(actor, 'admin')) return null;
     const t = wordingForActor(actor);
     const [group] = await findGroups(ctx, groupId ? [groupId] : []);
     const link = `${runtime.publicUrl}/admin/${linkId ? `links/${linkId}` : 'partners'}`;

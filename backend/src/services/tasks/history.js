@@ -1,5 +1,6 @@
 import { found } from '#core/errors.js';
-import { coversGroup, historyScope, loadTask, seesWhoActed } from '#policies/tasks.js';
+import { coversGroup } from '#policies/people.js';
+import { historyScope, loadTask, seesAnswerOf, seesWhoActed } from '#policies/tasks.js';
 import { listAssignees } from '#repositories/tasks/assignments.js';
 import { listEvents } from '#repositories/tasks/events.js';
 import { presentAssignee, presentLocation } from './presenting.js';
@@ -16,14 +17,12 @@ function withoutMissedReminders(events, { assignedAt, counted }) {
   });
 }
 
-function presentEvent({ actor }, task, scope, event) {
+function presentEvent({ actor }, task, event) {
   const { kind, at, locationName, deviceAt, checkedIds, reason } = event;
-  // Colleagues see who answered for their location, but not the answer.
-  const seesAnswer = !scope.ownOnly || event.userId === actor.userId;
   return {
     ...{ kind, at, locationName, deviceAt, checkedIds, reason },
     actor: seesWhoActed(actor, task, event.actorId) ? event.actor : null,
-    responseId: seesAnswer ? event.responseId : null,
+    responseId: seesAnswerOf(actor, event.userId) ? event.responseId : null,
   };
 }
 
@@ -38,7 +37,7 @@ export async function getHistory(ctx, id, userId) {
   const events = withoutMissedReminders(await listEvents(ctx, assignment, locationIds), assignment);
   const history = [
     { kind: 'assigned', at: assignment.assignedAt },
-    ...events.map((event) => presentEvent(ctx, task, scope, event)),
+    ...events.map((event) => presentEvent(ctx, task, event)),
   ];
   return {
     ...presentAssignee(ctx, task, assignment),

@@ -1,6 +1,7 @@
 import { shownLanguage } from '#domain/languages.js';
 import { isLate, stateOf, taskClock, wasSent } from '#domain/tasks.js';
-import { seesProgress, seesSettings } from '#policies/tasks.js';
+import { seesTotals } from '#policies/items.js';
+import { seesSettings } from '#policies/tasks.js';
 import { presentItem } from '../items/items.js';
 
 const standingOf = (ctx, task, unit) => ({
@@ -76,7 +77,7 @@ export function presentTask(ctx, task, assignment) {
     sentAt: task.publishedAt,
     closedAt: task.closedAt,
     assignment: assignment ? presentAssignment(ctx, task, assignment) : null,
-    ...(seesProgress(actor) &&
+    ...(seesTotals(actor) &&
       wasSent(task) && { progress: { assigned: task.assignedCount, done: task.doneCount } }),
     ...(seesSettings(actor, task) && settingsOf(task)),
   };

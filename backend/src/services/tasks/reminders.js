@@ -1,5 +1,6 @@
 import { found, Refusal } from '#core/errors.js';
-import { coversGroup, loadFollowedTask, requireRunning } from '#policies/tasks.js';
+import { coversGroup } from '#policies/people.js';
+import { loadFollowedTask, requireRunning } from '#policies/tasks.js';
 import { findGroups } from '#repositories/members/groups.js';
 import { countReminded, listReminded, listUnremindedDeadlines } from '#repositories/tasks/assignments.js';
 import { findLastReminder, insertEvent } from '#repositories/tasks/events.js';

@@ -1,6 +1,7 @@
 import { problem } from '#domain/validation.js';
 import { found, invalid, Refusal } from '#core/errors.js';
-import { loadFollowedTask, coversGroup, requireRunning } from '#policies/tasks.js';
+import { coversGroup } from '#policies/people.js';
+import { loadFollowedTask, requireRunning } from '#policies/tasks.js';
 import {
   findAssignment,
   listAssignees,

@@ -1,9 +1,9 @@
-import { isManager } from '#domain/roles.js';
 import { Refusal } from '#core/errors.js';
 import { newId } from '#core/ids.js';
+import { mayActAs } from '#policies/actors.js';
+import { eligibleOwners } from '#policies/items.js';
 import { loadManagedTask } from '#policies/tasks.js';
 import { reachesAnyone } from '#repositories/audiences/recipients.js';
-import { findStandings } from '#repositories/members/memberships.js';
 import {
   insertTask,
   listDueWork,
@@ -40,9 +40,7 @@ const COPIED_TO_RUNS = [
 /** Makes a task of one run, by whoever answers for the series. */
 async function createRun(ctx, series, steward, dueLocal) {
   const id = newId();
-  const coOwnerIds = (await findStandings(ctx, series.coOwnerIds))
-    .filter(({ role, active }) => active && isManager(role))
-    .map(({ userId }) => userId);
+  const coOwnerIds = await eligibleOwners(ctx, series.coOwnerIds);
   await createItem(
     { ...ctx, actor: steward },
     { id, kind: 'task', audience: series.audience, coOwnerIds, live: false },
@@ -75,7 +73,7 @@ async function runIfDue(ctx, id) {
   const task = await lockTask(ctx, id);
   if (!task?.nextRunAt || task.nextRunAt > ctx.now) return;
   const steward = await loadActor(ctx, task.stewardId);
-  if (!isManager(steward?.role)) return;
+  if (!mayActAs(steward, 'manager')) return;
   const hasRecipients = await reachesAnyone(ctx, task.audience);
   if (task.repeat) await runSeries(ctx, task, steward, hasRecipients);
   else if (hasRecipients) await send(ctx, task);
