@@ -225,6 +225,22 @@ test('a task gives its recipients one version of a form, and only its own follow
   );
 });
 
+test("a form's owners read the responses given through another manager's task, and learn nothing of the task", async () => {
+  const form = await publish([field('units', 'number')]);
+  const audience = { userIds: [jonas.id] };
+  const task = await storeManager.post('/tasks', { title: 'Private', formId: form.id, audience });
+  const { id, taskId } = await answer(jonas, form, { units: 3 }, { taskId: task.id });
+  assert.equal(taskId, task.id);
+
+  const seenBy = async (person) =>
+    (await person.get(`/forms/${form.id}/responses`)).items.map((one) => [one.id, one.taskId]);
+  assert.deepEqual(await seenBy(owner), [[id, null]]);
+  assert.deepEqual(await seenBy(storeManager), [[id, task.id]]);
+  assert.equal((await owner.get(`/responses/${id}`)).taskId, null);
+  assert.equal(await statusOf(owner, `/forms/${form.id}/responses?taskId=${task.id}`), 404);
+  assert.doesNotMatch(String(await owner.get(`/forms/${form.id}/export`)), /Private/);
+});
+
 test("a person's responses are exported, and erasure takes their signatures", async () => {
   const leaver = await org.addPerson('Lena');
   const form = await publish([field('photo', 'photo'), field('signed', 'signature')]);

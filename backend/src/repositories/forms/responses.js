@@ -18,7 +18,9 @@ export const selected = (ctx, { formId, taskId, version, reach }) => sql`r.form_
   ${andIf(taskId, () => sql`r.task_id = ${taskId}`)} ${andIf(version, () => sql`r.form_version = ${version}`)}
   and ${inReach(ctx, reach)}`;
 
-const responseColumns = (ctx) => sql`r.id, r.form_id, r.form_version, r.task_id, r.user_id, r.answers,
+// A form's owners read every response to it, and learn nothing of a task that is not for them.
+const responseColumns = (ctx) => sql`r.id, r.form_id, r.form_version, r.user_id, r.answers,
+  case when r.task_id is not null and (select ${readableBy(ctx.actor, 'r.task_id')}) then r.task_id end as task_id,
   r.submitted_at, r.filled_at, ${personOf(ctx, 'r.user_id')} as person,
   array(select (select name from groups where id = g.group_id) from group_members g
     where g.org_id = r.org_id and g.user_id = r.user_id
