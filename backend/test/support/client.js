@@ -1,5 +1,6 @@
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { gunzipSync } from 'node:zlib';
 
 // On node:http, because jest's React Native environment has no working fetch.
 export function send(url, { method = 'GET', headers = {}, body } = {}) {
@@ -7,7 +8,8 @@ export function send(url, { method = 'GET', headers = {}, body } = {}) {
   const allHeaders = { ...(isJson && { 'content-type': 'application/json' }), ...headers };
   return new Promise((resolve, reject) => {
     const read = async (response) => {
-      const bytes = await buffer(response);
+      const sent = await buffer(response);
+      const bytes = response.headers['content-encoding'] === 'gzip' ? gunzipSync(sent) : sent;
       const json = response.headers['content-type']?.includes('json') ? JSON.parse(bytes) : undefined;
       return { status: response.statusCode, headers: response.headers, bytes, json };
     };
