@@ -1,15 +1,22 @@
-import { register } from 'node:module';
 import { fileURLToPath } from 'node:url';
-import { isMainThread } from 'node:worker_threads';
 
-// Applies one removal while the module loads, so that no file is ever changed.
-if (isMainThread) register(import.meta.url);
+// Passes the value of each check through the gate in probe.js while its module loads. No file is ever changed.
 
-const { file, range, replacement } = JSON.parse(process.env.POLICY_REMOVAL);
+let checks;
+
+export function initialize(data) {
+  checks = data;
+}
 
 export async function load(url, context, nextLoad) {
   const loaded = await nextLoad(url, context);
-  if (!url.startsWith('file:') || fileURLToPath(url) !== file) return loaded;
-  const source = String(loaded.source);
-  return { ...loaded, source: source.slice(0, range[0]) + replacement + source.slice(range[1]) };
+  const own = url.startsWith('file:') ? checks.filter(({ file }) => file === fileURLToPath(url)) : [];
+  if (!own.length) return loaded;
+
+  const pieces = String(loaded.source).split('');
+  for (const { id, range, opener } of own.toReversed()) {
+    pieces[range[0]] = `policyGate(${id}, ${opener}, ${pieces[range[0]]}`;
+    pieces[range[1] - 1] += ')';
+  }
+  return { ...loaded, source: pieces.join('') };
 }
