@@ -74,7 +74,7 @@ test('acceptance 7: after a field is added, old responses show version 1 and new
   assert.deepEqual(versions.sort(), ['1', '1', '1', '2']);
   await check(desk, 'table');
 
-  const [download] = await Promise.all([desk.waitForEvent('download'), press(desk, 'Export CSV')]);
+  const [download] = await Promise.all([desk.waitForEvent('download'), press(desk, 'Export as CSV')]);
   assert.match(await readFile(await download.path(), 'utf8'), /Mia Lawson,Store 12,2,,Yes/);
   await press(desk, 'Summary', 'tab');
   await see(desk, '1 · 100%');

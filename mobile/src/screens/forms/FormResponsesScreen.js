@@ -1,18 +1,15 @@
 import ChartBar from 'lucide-react-native/icons/chart-bar';
-import Download from 'lucide-react-native/icons/download';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Table from 'lucide-react-native/icons/table';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
-import { useDownload } from '@/api/files';
 import { useFormToFill, useResponseSummary } from '@/api/forms';
 import { ActionMenu } from '@/components/ActionMenu';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
+import { ExportButton } from '@/components/files/ExportButton';
 import { FilterChips } from '@/components/FilterChips';
-import { IconButton } from '@/components/IconButton';
 import { QueryFallback } from '@/components/query/QueryFallback';
 import { DetailScreen } from '@/components/screen/DetailScreen';
 import { ResponseTable } from './components/ResponseTable';
@@ -20,17 +17,6 @@ import { Tallies } from './components/Tallies';
 import { useFormActions } from './hooks/useFormActions';
 
 const VIEWS = { table: Table, summary: ChartBar };
-const SPINNER = { margin: 12 };
-
-function ExportButton({ id, selection, title }) {
-  const { t } = useTranslation('forms');
-  const download = useDownload();
-  const start = () =>
-    download.mutate({ path: `/forms/${id}/export`, params: selection, name: `${title}.csv` });
-  if (download.isPending)
-    return <ActivityIndicator aria-label={t('common:loading')} size={20} style={SPINNER} />;
-  return <IconButton icon={Download} tone="accent" label={t('responses.export')} onPress={start} />;
-}
 
 function Results({ id, selection, summary, onVersion }) {
   const { t } = useTranslation('forms');
@@ -85,7 +71,9 @@ export default function FormResponsesScreen({ route: { params }, navigation }) {
       subtitle={summary && t('responseCount', { count: summary.total })}
       actions={
         <>
-          {summary?.visible > 0 && <ExportButton id={id} selection={selection} title={summary.title} />}
+          {summary?.visible > 0 && (
+            <ExportButton path={`/forms/${id}/export`} params={selection} name={summary.title} />
+          )}
           <ActionMenu actions={actions} />
         </>
       }

@@ -1,13 +1,11 @@
-import FileDown from 'lucide-react-native/icons/file-down';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDownload } from '@/api/files';
 import { useArticle, useArticlePeople } from '@/api/news';
 import { Card } from '@/components/Card';
+import { ExportButton } from '@/components/files/ExportButton';
 import { FilterChips } from '@/components/FilterChips';
-import { IconButton } from '@/components/IconButton';
 import { PersonRow } from '@/components/PersonRow';
 import { QueryList } from '@/components/query/QueryList';
 import { DetailScreen } from '@/components/screen/DetailScreen';
@@ -48,8 +46,6 @@ export default function ArticlePeopleScreen({ route: { params } }) {
   const [state, setState] = useState(states[0]);
   const article = useArticle(id).data;
   const people = useArticlePeople(id, state);
-  const download = useDownload();
-  const exportCsv = () => download.mutate({ path: `/news/${id}/${csv}/export`, name: `${t(title)}.csv` });
   const canRemind = state === states[0] && people.items.length > 0 && article?.status === 'published';
 
   return (
@@ -57,7 +53,9 @@ export default function ArticlePeopleScreen({ route: { params } }) {
       scroll={false}
       title={t(title)}
       subtitle={article?.title}
-      actions={<IconButton icon={FileDown} label={t('exportCsv')} onPress={exportCsv} />}
+      actions={
+        article && <ExportButton path={`/news/${id}/${csv}/export`} name={`${t(title)} - ${article.title}`} />
+      }
       footer={canRemind && <RemindButton id={id} state={state} size="large" />}
     >
       <View className="px-4">

@@ -1,15 +1,13 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import FileDown from 'lucide-react-native/icons/file-down';
 import Languages from 'lucide-react-native/icons/languages';
 import Signature from 'lucide-react-native/icons/signature';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDownload } from '@/api/files';
 import { useArticle, useReach, useReachBreakdown } from '@/api/news';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
+import { ExportButton } from '@/components/files/ExportButton';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { ProgressRing } from '@/components/progress/ProgressRing';
 import { QueryView } from '@/components/query/QueryView';
@@ -67,9 +65,6 @@ function Reach({ article, navigation }) {
   const { id, requiresAck } = article;
   const reach = useReach(id);
   const breakdown = useReachBreakdown(id);
-  const download = useDownload();
-  const exportCsv = () =>
-    download.mutate({ path: `/news/${id}/reach/export`, name: `${t('reach.title')}.csv` });
   const { recipients, read, acknowledged } = reach.data ?? {};
   const state = requiresAck ? 'pending' : 'unread';
   const isOutstanding = article.status === 'published' && (requiresAck ? acknowledged : read) < recipients;
@@ -91,7 +86,9 @@ function Reach({ article, navigation }) {
     <DetailScreen
       title={t('reach.title')}
       subtitle={article.title}
-      actions={<IconButton icon={FileDown} label={t('exportCsv')} onPress={exportCsv} />}
+      actions={
+        <ExportButton path={`/news/${id}/reach/export`} name={`${t('reach.title')} - ${article.title}`} />
+      }
       footer={isOutstanding && <RemindButton id={id} state={state} size="large" />}
     >
       <OfflineBanner message={t('common:offlineCached')} />

@@ -1,18 +1,16 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import Download from 'lucide-react-native/icons/download';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Table from 'lucide-react-native/icons/table';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPerLocation } from '#domain/tasks.js';
 
-import { useDownload } from '@/api/files';
 import { useProgress, useRemind, useTask } from '@/api/tasks';
 import { ActionMenu } from '@/components/ActionMenu';
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
+import { ExportButton } from '@/components/files/ExportButton';
 import { FilterChips } from '@/components/FilterChips';
-import { IconButton } from '@/components/IconButton';
 import { DetailScreen } from '@/components/screen/DetailScreen';
 import { QueryScreen } from '@/components/screen/QueryScreen';
 import { showToast } from '@/utils/toast';
@@ -29,7 +27,6 @@ const FEW = 20;
 function Actions({ task, navigation }) {
   const { t } = useTranslation('tasks');
   const { id, formId, title } = task;
-  const download = useDownload();
   const actions = [
     { label: t('progress.viewTask'), icon: ListChecks, onPress: () => navigation.navigate('Task', { id }) },
     formId && {
@@ -41,14 +38,7 @@ function Actions({ task, navigation }) {
   ];
   return (
     <>
-      <IconButton
-        icon={Download}
-        label={t('progress.export')}
-        disabled={download.isPending}
-        onPress={() =>
-          download.mutate({ path: `/tasks/${id}/export`, name: `${title.replace(/[\\/]/g, ' ')}.csv` })
-        }
-      />
+      <ExportButton path={`/tasks/${id}/export`} name={title} />
       <ActionMenu title={title} actions={actions} />
     </>
   );
