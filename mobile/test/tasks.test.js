@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { currentQuestion } from '@/utils/confirm';
 
 import { fill, goTo, press, renderApp, restartApp, setOnline, world } from './support/app';
 
@@ -80,4 +82,85 @@ test('work done offline on a task that was closed meanwhile is refused, and stay
   await screen.findByText(/has been closed.*kept here/);
   expect(screen.getByDisplayValue('Door seal is torn')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Wipe it' })).toBeChecked();
+});
+
+test('ticks made offline on a task that was closed meanwhile are kept, until they are discarded', async () => {
+  const { manager, mia, audience } = await addStore();
+  const checklist = [{ text: 'Wipe it' }];
+  const { id } = await manager.post('/tasks', { title: 'Check the fridge', audience, checklist });
+  await renderApp(mia, 'Task', { id });
+  await screen.findByText('Wipe it');
+  await setOnline(false);
+  await press('Wipe it', 'checkbox');
+
+  await manager.post(`/tasks/${id}/close`);
+  await restartApp();
+  await setOnline(true);
+  await goTo('Task', { id });
+  await screen.findByText(/has been closed.*kept here/);
+  expect(screen.getByRole('checkbox', { name: 'Wipe it' })).toBeChecked();
+
+  await press('Discard');
+  await act(async () => currentQuestion.get().answer(true));
+  await screen.findByText('This task is closed.');
+  expect(screen.getByRole('checkbox', { name: 'Wipe it' })).not.toBeChecked();
+});
+
+/** Someone in three stores answers for the first two with no signal, restarting the app in between. */
+async function answerTwiceOffline() {
+  const org = await world.addOrganization();
+  const groupIds = [];
+  for (const name of ['Altona', 'Barmbek', 'City']) groupIds.push((await org.addGroup(name)).id);
+  const mia = await org.addPerson('Mia Member', { groupIds });
+  const fields = [{ id: 'note', type: 'shortText', label: 'Note', required: true }];
+  const task = await org.admin.post('/tasks', {
+    title: 'Recall',
+    audience: { groupIds },
+    completion: 'onePerLocation',
+    checklist: [{ text: 'Clear the shelf', required: true }],
+    formId: (await org.admin.post('/forms', { title: 'Shelf', fields })).id,
+  });
+  await renderApp(mia, 'Task', { id: task.id });
+  await screen.findByText('Clear the shelf');
+  await setOnline(false);
+  for (const store of ['Altona', 'Barmbek']) {
+    await press(store, 'radio');
+    await press('Clear the shelf', 'checkbox');
+    await fill('Note', `${store} is empty`);
+    await press('Mark done');
+    await screen.findByText(new RegExp(`${store}.* is saved`));
+    await waitFor(() => expect(screen.queryByDisplayValue(/is empty/)).toBeNull());
+    expect(screen.queryByRole('radio', { name: store })).toBeNull();
+    await restartApp();
+    await goTo('Task', { id: task.id });
+  }
+  return { manager: org.admin, mia, task };
+}
+
+test('offline, someone in several locations queues an answer for each', async () => {
+  const { manager, mia, task } = await answerTwiceOffline();
+  await setOnline(true);
+  await screen.findByText(/Barmbek.*done by/);
+  expect(screen.getByRole('radio', { name: 'City' })).toBeChecked();
+
+  const { history } = await manager.get(`/tasks/${task.id}/assignments/${mia.id}`);
+  const answers = history
+    .filter(({ kind }) => kind === 'done')
+    .map(async ({ locationName, responseId }) => [
+      locationName,
+      (await manager.get(`/responses/${responseId}`)).answers.note,
+    ]);
+  expect(await Promise.all(answers)).toEqual([
+    ['Altona', 'Altona is empty'],
+    ['Barmbek', 'Barmbek is empty'],
+  ]);
+});
+
+test('if the task closes first, the answer for each location stays readable', async () => {
+  const { manager, task } = await answerTwiceOffline();
+  await manager.post(`/tasks/${task.id}/close`);
+  await setOnline(true);
+  await screen.findByRole('button', { name: 'Discard' });
+  await screen.findByDisplayValue('Altona is empty');
+  await screen.findByDisplayValue('Barmbek is empty');
 });

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { isBlank } from '#domain/forms/answers.js';
 
 import { readDraft } from '@/api/drafts';
@@ -9,29 +9,24 @@ import { useScope } from '@/api/scope';
 
 import { inputNameOf, useAnswers } from './useAnswers';
 import { useDraft } from './useDraft';
-import { useOutbox } from './useOutbox';
 
 const NO_FORM = { fields: [] };
 
-export const draftNameOf = (formId, taskId) => ['form', formId, taskId].filter(Boolean).join('/');
+const draftNameOf = (formId, taskId) => ['form', formId, taskId].filter(Boolean).join('/');
 
 /**
  * Filling in a form, alone or for a task. What is entered is saved as a draft while typing. To send it, queue
- * `await submitSteps()` (null if something is missing) and then call `queued()`. From then on the outbox holds the
- * answers, and if they are refused they come back into the fields.
+ * `await submitSteps()` (null if something is missing) and then call `clear()`. From then on the outbox holds the
+ * answers. Those of the `refused` entry come back into the fields, unless something else is being typed there.
  */
-export function useFormFill({ form, taskId }) {
+export function useFormFill({ form, taskId, refused }) {
   const { orgId } = useScope();
   const draftName = draftNameOf(form?.id, taskId);
   const slot = { orgId, draftName };
   const draft = useDraft(draftName);
-  const unsent = useOutbox({ orgId }).findLast(
-    // A task goes on showing what waits to be sent. A form on its own is free for the next response.
-    (entry) => responseStepOf(entry)?.draftName === draftName && (taskId || entry.status === 'refused'),
-  );
   const { check, ...answers } = useAnswers(form ?? NO_FORM, draft.initial?.values);
   const { inputs } = answers;
-  const refused = unsent?.status === 'refused' ? unsent : undefined;
+  const [round, setRound] = useState(0);
 
   function saveDraft() {
     const before = readDraft(orgId, draftName);
@@ -48,16 +43,15 @@ export function useFormFill({ form, taskId }) {
 
   const showSaved = useEffectEvent(() => {
     const typed = readDraft(orgId, draftName);
-    const values = (typed ?? responseStepOf(unsent))?.values ?? {};
     // Every input is named, because a reset leaves out what it is not told of.
     const blank = Object.fromEntries(Object.keys(inputs.getValues()).map((name) => [name, null]));
-    inputs.reset({ ...blank, ...values });
+    inputs.reset({ ...blank, ...(typed ?? responseStepOf(refused))?.values });
     for (const field of typed ? [] : answers.form.fields) {
       const message = refused?.error.fields?.[field.id];
       if (message) inputs.setError(inputNameOf(field), { type: 'server', message });
     }
   });
-  useEffect(() => showSaved(), [draftName, unsent?.id, refused?.id]);
+  useEffect(() => showSaved(), [draftName, refused?.id, round]);
 
   async function submitSteps() {
     if (!form) return [];
@@ -71,11 +65,14 @@ export function useFormFill({ form, taskId }) {
     ];
   }
 
-  async function queued() {
-    const correctsId = readDraft(orgId, draftName)?.correctsId;
+  /** Empties the fields, once the outbox holds what was in them or the person has given it up. */
+  async function clear() {
+    const typed = readDraft(orgId, draftName);
     draft.clear();
-    if (correctsId) await discardEntry(correctsId);
+    if (typed?.correctsId) await discardEntry(typed.correctsId);
+    setRound(round + 1);
+    await dropUnusedFiles(slot, keptFilesIn(typed?.values));
   }
 
-  return { ...answers, keepFile, refusal: refused?.error, submitSteps, queued };
+  return { ...answers, keepFile, hasDraft: Boolean(readDraft(orgId, draftName)), submitSteps, clear };
 }

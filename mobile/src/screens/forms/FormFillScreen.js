@@ -12,6 +12,7 @@ import { QueryView } from '@/components/query/QueryView';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
 import { useFinish } from '@/hooks/useDiscardGuard';
 import { useFormFill } from '@/hooks/useFormFill';
+import { useOutbox } from '@/hooks/useOutbox';
 import { useMembership } from '@/hooks/useSession';
 import { haptics } from '@/platform/haptics';
 import { FormIntro } from './components/FormIntro';
@@ -23,7 +24,9 @@ export default function FormFillScreen({ route: { params }, navigation }) {
   const { role } = useMembership();
   const query = useFormToFill(id);
   const form = query.data;
-  const fill = useFormFill({ form });
+  const lane = `form/${id}`;
+  const refused = useOutbox({ lane, status: 'refused' }).at(-1);
+  const fill = useFormFill({ form, refused });
   const scrollRef = useRef(null);
   const finish = useFinish();
   const [busy, setBusy] = useState(false);
@@ -34,13 +37,13 @@ export default function FormFillScreen({ route: { params }, navigation }) {
     const item = { kind: 'form', id };
     const entry = await enqueue({
       orgId,
-      lane: `form/${id}`,
+      lane,
       label: form.title,
       item,
       steps,
       refresh: ['form', 'response'],
     });
-    await fill.queued();
+    await fill.clear();
     haptics.success();
     finish('FormSent', { id, entryId: entry.id });
   }
@@ -63,7 +66,7 @@ export default function FormFillScreen({ route: { params }, navigation }) {
       }
       offlineMessage={t('fill.offline')}
       notice={
-        fill.refusal && <Banner tone="danger" message={t('sent.refused', { reason: fill.refusal.message })} />
+        refused && <Banner tone="danger" message={t('sent.refused', { reason: refused.error.message })} />
       }
       submit={{ label: t('fill.submit'), busy, disabled: form?.status !== 'published', onPress: submitOnce }}
     >

@@ -88,7 +88,11 @@ function Task({ task, navigation }) {
   const { id, assignment } = task;
   const scrollRef = useRef();
   const [anchors] = useState(() => new Map());
-  const work = useTaskWork(task, (name) => scrollToView(scrollRef.current, anchors.get(name)));
+  const work = useTaskWork(task, (name) =>
+    name === 'top'
+      ? scrollRef.current.scrollTo({ y: 0 })
+      : scrollToView(scrollRef.current, anchors.get(name)),
+  );
   const state = labelOfTask(task, work.unsent, useOnline());
   const { completion, refusal } = work.unsent;
 
@@ -107,7 +111,7 @@ function Task({ task, navigation }) {
   const footer = (button || hasOutcome) && (
     <>
       {work.canWork && <OfflineBanner message={t('work.offline')} />}
-      {hasOutcome && <Outcome state={state} refusal={refusal} />}
+      {hasOutcome && <Outcome state={state} work={work} />}
       {button && <Button size="large" {...button} />}
     </>
   );

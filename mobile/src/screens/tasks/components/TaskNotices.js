@@ -4,9 +4,21 @@ import Lock from 'lucide-react-native/icons/lock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 
+import { locationIdOf } from '@/api/taskWork';
 import { Banner } from '@/components/Banner';
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { formatDateTime } from '@/i18n/format';
 import { personName } from '@/i18n/people';
+
+/** Someone who goes on to their next location sees that the answers so far are safe. */
+function SavedAnswers({ locations, entries }) {
+  const { t } = useTranslation('tasks');
+  const names = locations
+    .filter(({ id, doneAt }) => !doneAt && entries.some((entry) => locationIdOf(entry) === id))
+    .map(({ name }) => name);
+  if (!names.length) return null;
+  return <Banner tone="success" icon={CloudUpload} message={t('work.savedFor', { locations: names })} />;
+}
 
 /** What has happened to a task that its reader must know before starting on it. */
 export function TaskNotices({ task, work }) {
@@ -30,6 +42,7 @@ export function TaskNotices({ task, work }) {
         />
       )}
       {isOpen && !assignment.counted && <Banner tone="muted" icon={Eye} message={t('work.following')} />}
+      {work.canWork && <SavedAnswers locations={locations} entries={work.unsent.onTheirWay} />}
       {locations
         .filter(({ doneAt }) => doneAt)
         .map(({ id, name, doneBy, doneAt }) => (
@@ -49,9 +62,18 @@ export function TaskNotices({ task, work }) {
 }
 
 /** How the person's own completion stands. It takes the place of the button, where their eyes are. */
-export function Outcome({ state, refusal }) {
+export function Outcome({ state, work: { unsent, canWork, discardRefused } }) {
   const { t } = useTranslation('tasks');
-  if (refusal) return <Banner tone="danger" message={t('work.refused', { reason: refusal.message })} />;
+  if (unsent.refusal) {
+    const onPress = async () => (await confirmDiscard()) && discardRefused();
+    return (
+      <Banner
+        tone="danger"
+        message={t('work.refused', { reason: unsent.refusal.message })}
+        action={!canWork && { label: t('common:discard.confirm'), onPress }}
+      />
+    );
+  }
   if (state === 'waiting') return <Banner tone="warning" icon={CloudUpload} message={t('work.waiting')} />;
   return <Banner tone="success" message={t('work.finished')} />;
 }

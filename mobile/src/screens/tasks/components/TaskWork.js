@@ -1,55 +1,101 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { responseStepOf } from '@/api/formFiles';
+import { locationIdOf } from '@/api/taskWork';
 import { CheckboxField } from '@/components/fields/CheckboxField';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { FormFields } from '@/components/forms/FormFields';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useAnswers } from '@/hooks/useAnswers';
+
+/** Without `onToggle` it only shows what was ticked. */
+function Checklist({ items, checkedIds, missingIds = [], onToggle, anchor }) {
+  const { t } = useTranslation('tasks');
+  if (!items.length) return null;
+  return (
+    <Section title={t('checklist')}>
+      {items.map(({ id, text, required }) => (
+        <View key={id} ref={anchor?.(id)} collapsable={false}>
+          <CheckboxField
+            label={text}
+            hint={required && onToggle ? t('required') : undefined}
+            value={checkedIds.includes(id)}
+            onChange={() => onToggle(id)}
+            error={missingIds.includes(id) ? t('problems.tickMissing') : undefined}
+            disabled={!onToggle}
+          />
+        </View>
+      ))}
+    </Section>
+  );
+}
+
+function TaskForm(fields) {
+  const { title, description, shownLanguage } = fields.fill.form;
+  return (
+    <Section title={title}>
+      {description ? <Text language={shownLanguage}>{description}</Text> : null}
+      <FormFields {...fields} />
+    </Section>
+  );
+}
+
+function UnsentForm({ form, values }) {
+  return <TaskForm disabled fill={useAnswers(form, values)} />;
+}
+
+/** An answer that lies in the outbox, waiting or refused. */
+function UnsentAnswer({ task: { locations, checklist, form }, entry }) {
+  const location = locations.length > 1 && locations.find(({ id }) => id === locationIdOf(entry));
+  const response = responseStepOf(entry);
+  return (
+    <>
+      {location && (checklist.length > 0 || response) && <Text variant="heading">{location.name}</Text>}
+      <Checklist items={checklist} checkedIds={entry.checkedIds} />
+      {response && <UnsentForm form={form} values={response.values} />}
+    </>
+  );
+}
 
 /** The location, checklist and form of a task. `anchor(name)` gives the ref by which a part is scrolled to. */
 export function TaskWork({ task, work, anchor, scrollRef }) {
   const { t } = useTranslation('tasks');
   const { checklist, form, assignment } = task;
-  const disabled = !work.canWork || !assignment.counted;
+  const { canWork, fill, unsent } = work;
+  const editable = canWork && assignment.counted;
+  const unsentAnswers = canWork ? [] : unsent.answers;
+  const showsCurrent =
+    !unsentAnswers.length || (!unsent.completion && (unsent.hasLooseTicks || fill.hasDraft));
   // Once the answers have reached the server they are read there.
-  const showsForm =
-    form && assignment?.counted && (work.canWork || !assignment.doneAt || work.unsent.refusal);
+  const showsForm = form && assignment?.counted && (canWork || !assignment.doneAt);
   return (
     <>
-      {work.canWork && work.choices.length > 1 && (
+      {canWork && task.locations.length > 1 && (
         <View ref={anchor('location')} collapsable={false}>
           <ChoiceField
             label={t('work.answerFor')}
             options={work.choices.map(({ id, name }) => ({ value: id, label: name }))}
-            value={work.locationId}
+            value={work.location?.id}
             onChange={work.chooseLocation}
             error={work.locationMissing ? t('problems.chooseLocation') : undefined}
           />
         </View>
       )}
-      {checklist.length > 0 && (
-        <Section title={t('checklist')}>
-          {checklist.map(({ id, text, required }) => (
-            <View key={id} ref={anchor(id)} collapsable={false}>
-              <CheckboxField
-                label={text}
-                hint={required ? t('required') : undefined}
-                value={work.checkedIds.includes(id)}
-                onChange={() => work.toggle(id)}
-                error={work.missingIds.includes(id) ? t('problems.tickMissing') : undefined}
-                disabled={disabled}
-              />
-            </View>
-          ))}
-        </Section>
+      {showsCurrent && (
+        <Checklist
+          items={checklist}
+          checkedIds={work.checkedIds}
+          missingIds={work.missingIds}
+          onToggle={editable ? work.toggle : undefined}
+          anchor={anchor}
+        />
       )}
-      {showsForm && (
-        <Section title={form.title}>
-          {form.description ? <Text language={form.shownLanguage}>{form.description}</Text> : null}
-          <FormFields fill={work.fill} scrollRef={scrollRef} disabled={disabled} />
-        </Section>
-      )}
+      {showsCurrent && showsForm && <TaskForm fill={fill} scrollRef={scrollRef} disabled={!editable} />}
+      {unsentAnswers.map((entry) => (
+        <UnsentAnswer key={entry.id} task={task} entry={entry} />
+      ))}
     </>
   );
 }

@@ -1,14 +1,26 @@
 import { laneOfTask } from '@/api/taskWork';
 import { useOutbox } from '@/hooks/useOutbox';
 
-/** What this device holds of a task that the server's copy may not show yet. */
+const isRefused = (entry) => entry.status === 'refused';
+
+/**
+ * What this device holds of a task that the server's copy may not show yet. There is one of `answers` for each
+ * "Mark done", and `completion` is the one on its way that finishes the task.
+ */
 export function useUnsentWork(taskId) {
   const entries = useOutbox({ lane: laneOfTask(taskId) });
-  const completion = entries.findLast((entry) => entry.completes);
-  const refused = completion?.status === 'refused';
+  const answers = entries.filter((entry) => entry.completes);
+  const onTheirWay = answers.filter((entry) => !isRefused(entry));
+  const refused = entries.filter(isRefused);
+  const latest = entries.at(-1);
   return {
-    checkedIds: entries.at(-1)?.checkedIds,
-    completion: refused ? undefined : completion,
-    refusal: refused ? completion.error : undefined,
+    answers,
+    onTheirWay,
+    completion: onTheirWay.find((entry) => !entry.leavesOpen),
+    refused,
+    refusal: refused.at(-1)?.error,
+    // The next location starts with nothing ticked.
+    checkedIds: latest?.leavesOpen && !isRefused(latest) ? [] : latest?.checkedIds,
+    hasLooseTicks: Boolean(latest) && !latest.completes,
   };
 }
