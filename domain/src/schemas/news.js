@@ -56,6 +56,8 @@ const articleFields = {
 export const newArticleSchema = yup.object({
   ...articleFields,
   title: text(LIMITS.title).required(),
+  // A copy of another article keeps the mark on what a machine translated.
+  translations: byLanguage(translationSchema.shape({ machine: yup.boolean() })),
   clientId: clientId(),
 });
 

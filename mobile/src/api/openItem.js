@@ -10,6 +10,7 @@ const SCREEN_OF_KIND = {
   form: 'FormFill',
   document: 'Document',
   conversation: 'Conversation',
+  copies: 'Copies',
 };
 
 let destination = null;

@@ -5,42 +5,15 @@ import { FREQUENCIES } from '#domain/tasks.js';
 
 import { useMembership } from '@/hooks/useSession';
 import { formatDateTime, formatNumber } from '@/i18n/format';
-import { toggled } from '@/utils/toggled';
 
-import { Chip, ChipRow } from '../Chip';
+import { ChipChoiceField } from '../fields/ChipChoiceField';
 import { DateField } from '../fields/DateField';
-import { Field, splitFieldProps } from '../fields/Field';
-import { formField } from '../fields/formField';
 import { SelectField } from '../fields/SelectField';
 import { FoldedFields } from './FoldedFields';
 import { describeRepeat, weekdayName } from './repeatText';
 
 const countTo = (last) => Array.from({ length: last }, (_, index) => index + 1);
 const DAYS_TO_FINISH = [0, 1, 2, 3, 4, 5, 6, 7, 14, 28];
-
-/** A row of short `options`: one of them, or with `multiple` an array. */
-const ChipsField = formField(function ChipsField(props) {
-  const [field, { options, multiple, value, onChange }] = splitFieldProps(props);
-  return (
-    <Field {...field}>
-      <ChipRow>
-        {options.map((option) => {
-          const chosen = multiple ? value.includes(option.value) : value === option.value;
-          return (
-            <Chip
-              key={option.value}
-              role={multiple ? 'checkbox' : 'radio'}
-              aria-checked={chosen}
-              label={option.label}
-              tone={chosen ? 'onAccent' : 'muted'}
-              onPress={() => onChange(multiple ? toggled(value, option.value) : option.value)}
-            />
-          );
-        })}
-      </ChipRow>
-    </Field>
-  );
-});
 
 const optionsOf = (values, labelOf) => values.map((value) => ({ value, label: labelOf(value) }));
 
@@ -51,12 +24,12 @@ function RepeatFields({ control, frequency }) {
   const dayLabel = (count) => (count ? t('repeat.daysLater', { count }) : t('repeat.sameDay'));
   return (
     <>
-      <ChipsField
+      <ChipChoiceField
         {...field('frequency')}
         options={optionsOf(FREQUENCIES, (value) => t(`repeat.labels.${value}`))}
       />
       {frequency === 'weekly' && (
-        <ChipsField {...field('weekdays')} multiple options={optionsOf(countTo(7), weekdayName)} />
+        <ChipChoiceField {...field('weekdays')} multiple options={optionsOf(countTo(7), weekdayName)} />
       )}
       {frequency === 'monthly' && (
         <SelectField
@@ -91,7 +64,7 @@ export function ScheduleFields({ control }) {
       title={t('timing.label')}
       summary={summary}
     >
-      <ChipsField
+      <ChipChoiceField
         control={control}
         name="timing"
         options={optionsOf(['now', 'later', 'repeat'], (value) => t(`timing.${value}`))}

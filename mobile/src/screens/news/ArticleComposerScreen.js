@@ -1,6 +1,6 @@
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { showFailure } from '@/api/failures';
@@ -9,11 +9,13 @@ import { useDeleteDraft } from '@/api/news';
 import { ActionMenu } from '@/components/ActionMenu';
 import { AudienceField } from '@/components/audience/AudienceField';
 import { Banner } from '@/components/Banner';
+import { AlsoSendFields } from '@/components/copies/AlsoSendFields';
 import { SwitchField } from '@/components/fields/SwitchField';
 import { PeopleField } from '@/components/people/PeopleField';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useAlsoSend } from '@/hooks/useAlsoSend';
 import { useFinish } from '@/hooks/useDiscardGuard';
 import { useDraft } from '@/hooks/useDraft';
 import { useUser } from '@/hooks/useSession';
@@ -57,6 +59,9 @@ function Composer({ article, navigation }) {
   const local = useDraft(draftKeyOf(id));
   const isOut = status === 'published' || status === 'archived';
   const intent = isOut ? 'update' : publishAt ? 'schedule' : 'publish';
+  const others = useAlsoSend('article', id, status === 'draft');
+  const keepOthers = useEffectEvent(() => id && status === 'draft' && others.keepFor(id));
+  useEffect(() => void keepOthers(), [id, others.audiences]);
 
   const attempt = (work) =>
     form.handleSubmit(() =>
@@ -67,6 +72,7 @@ function Composer({ article, navigation }) {
     );
 
   const submit = attempt(async () => {
+    if (!others.check()) return;
     const extra = {
       update: { material },
       schedule: { status: 'scheduled' },
@@ -74,6 +80,7 @@ function Composer({ article, navigation }) {
     };
     const saved = await saver.save(extra[intent]);
     local.clear();
+    if (await others.send(saved)) return finish('Copies', { id: saved.id });
     haptics.success();
     showToast({ tone: 'success', message: t(`done.${intent}`) });
     if (article && article.status !== 'draft') finish();
@@ -101,6 +108,7 @@ function Composer({ article, navigation }) {
     )
       return;
     form.reset(stored);
+    others.forget();
     deleteDraft.mutate(undefined, { onSuccess: () => finish() });
   }
 
@@ -108,6 +116,7 @@ function Composer({ article, navigation }) {
   return (
     <ComposerScreen
       title={t(article ? 'editArticle' : 'newArticle')}
+      {...others.header}
       actions={
         <ActionMenu
           actions={[
@@ -125,11 +134,12 @@ function Composer({ article, navigation }) {
               onChange={setMaterial}
             />
           )}
+          {others.hasProblem && <Banner tone="danger" message={t('tasks:composer.check')} />}
           <SaveState form={form} saver={saver} />
         </>
       }
       submit={{
-        label: t(`submit.${intent}`),
+        label: (intent === 'publish' && others.sendLabel) || t(`submit.${intent}`),
         icon: isOut ? undefined : Send,
         busy: form.formState.isSubmitting,
         disabled: useUploading(),
@@ -144,6 +154,7 @@ function Composer({ article, navigation }) {
       )}
       <ContentFields control={control} images={article?.images} />
       <AudienceField control={control} name="audience" />
+      <AlsoSendFields others={others} />
       <Section title={t('languages.title')}>
         {id ? (
           <CoveragePanel id={id} onTranslate={translate} />

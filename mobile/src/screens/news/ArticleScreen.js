@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { markArticleRead, useArticle } from '@/api/news';
+import { CopiesRow } from '@/components/copies/CopiesRow';
 import { Divider } from '@/components/Divider';
 import { AttachmentList } from '@/components/files/AttachmentList';
 import { AuthorizedImage } from '@/components/files/AuthorizedImage';
@@ -69,6 +70,7 @@ function Article({ article }) {
       </Text>
       <PersonRow person={article.author} size={36} detail={dates?.filter(Boolean).join(' · ')} />
       {article.reach && <ReachRow article={article} />}
+      {article.canManage && <CopiesRow id={article.id} />}
       <LanguageBar article={article} language={language} onChange={choose} />
       <ArticleBody body={body} language={language} images={article.images} />
       {attachments.length > 0 && (

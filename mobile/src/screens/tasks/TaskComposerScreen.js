@@ -7,6 +7,7 @@ import { wasSent } from '#domain/tasks.js';
 import { useUploading } from '@/api/files';
 import { useSaveTask, useTaskToEdit } from '@/api/tasks';
 import { Banner } from '@/components/Banner';
+import { AlsoSendFields } from '@/components/copies/AlsoSendFields';
 import { AttachmentsField } from '@/components/files/AttachmentsField';
 import { FormPicker } from '@/components/forms/FormPicker';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
@@ -19,6 +20,7 @@ import { ScheduleFields } from '@/components/tasks/ScheduleFields';
 import { blankValues, copiedValues, sendableSchema, toInput, valuesOf } from '@/components/tasks/taskValues';
 import { TranslationFields } from '@/components/tasks/TranslationFields';
 import { WordingFields } from '@/components/tasks/WordingFields';
+import { useAlsoSend } from '@/hooks/useAlsoSend';
 import { useFinish } from '@/hooks/useDiscardGuard';
 import { useMembership, useUser } from '@/hooks/useSession';
 import { errorMessage, schemaResolver, showFieldErrors } from '@/i18n/validation';
@@ -43,8 +45,11 @@ function Composer({ task, coOwners, defaultValues }) {
   const finish = useFinish();
   const isSent = Boolean(task) && wasSent(task);
   const isPlanned = Boolean(task) && task.status !== 'draft';
+  const others = useAlsoSend('task', task?.id, !isPlanned);
 
-  function onSuccess(saved) {
+  async function onSuccess(saved) {
+    if (saved.status === 'draft') others.keepFor(saved.id);
+    else if (await others.send(saved)) return finish('Copies', { id: saved.id });
     const wentOut = wasSent(saved) && !isSent;
     haptics.success();
     showToast({ tone: 'success', message: t(wentOut ? 'composer.sent' : 'common:saved') });
@@ -65,15 +70,17 @@ function Composer({ task, coOwners, defaultValues }) {
     disabled: uploading || (save.isPending && status !== wish),
     onPress() {
       form.setValue('status', wish);
-      form.handleSubmit(store)();
+      const isAddressed = wish === 'draft' || others.check();
+      form.handleSubmit((input) => isAddressed && store(input))();
     },
   });
-  const sendLabel = t(timing === 'now' ? 'common:send' : 'composer.schedule');
-  const problem = errorMessage(formState.errors);
+  const sendLabel = timing === 'now' ? (others.sendLabel ?? t('common:send')) : t('composer.schedule');
+  const problem = errorMessage(formState.errors) || others.hasProblem;
 
   return (
     <ComposerScreen
       title={t(task ? 'composer.edit' : 'composer.new')}
+      {...others.header}
       dirty={formState.isDirty}
       submit={isPlanned ? button('sent', t('common:save')) : { ...button('sent', sendLabel), icon: Send }}
       secondary={!isSent && button('draft', t('composer.saveDraft'))}
@@ -82,6 +89,7 @@ function Composer({ task, coOwners, defaultValues }) {
       {isSent && <Banner message={t('composer.fixedParts')} />}
       <WordingFields control={control} autoFocus={!defaultValues.title} />
       {!isSent && <RecipientsField control={control} name="audience" />}
+      <AlsoSendFields others={others} />
       {!isSent && <CompletionField control={control} />}
       {timing !== 'repeat' && <DeadlineFields form={form} />}
       {!isSent && <ChecklistField control={control} name="checklist" label={t('checklist')} />}

@@ -1,5 +1,6 @@
 export default [
   { name: 'MyWork', path: 'my-work', offline: true, load: () => import('@/screens/work/MyWorkScreen') },
+  { name: 'Copies', path: 'copies/:id', load: () => import('@/screens/work/CopiesScreen') },
   {
     name: 'OrgSwitcher',
     path: 'organizations',

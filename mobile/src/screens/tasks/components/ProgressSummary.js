@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useAddNewcomers, useNewcomers } from '@/api/tasks';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { CopiesRow } from '@/components/copies/CopiesRow';
 import { Icon } from '@/components/Icon';
 import { ProgressRing } from '@/components/progress/ProgressRing';
 import { Text } from '@/components/Text';
@@ -63,6 +64,7 @@ export function ProgressSummary({ task, progress }) {
         <TaskFacts task={task} />
         {task.status === 'closed' && <StatePill state="closed" className="self-start" />}
       </Card>
+      <CopiesRow id={task.id} />
       {task.canManage && task.status === 'sent' && <Newcomers id={task.id} />}
     </>
   );

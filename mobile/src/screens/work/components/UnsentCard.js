@@ -15,14 +15,17 @@ import { confirm } from '@/utils/confirm';
 
 const TONES = { refused: 'danger', waiting: 'warning', failing: 'warning', sending: 'draft' };
 
+/** A field's own problem says more than "check the marked fields", where none is marked. */
+const reasonOf = ({ fields, message }) => Object.values(fields ?? {})[0] ?? message;
+
 function stateOf(entry, online) {
   if (entry.status === 'refused') return 'refused';
   if (!online) return 'waiting';
   return entry.failures ? 'failing' : 'sending';
 }
 
-/** An entry of the outbox: why it has not left, and what can be done about it. */
-export function UnsentCard({ entry }) {
+/** An entry of the outbox: why it has not left, and what can be done. A `heading` replaces its label and organization. */
+export function UnsentCard({ entry, heading, onRetry = () => retryEntry(entry.id), children }) {
   const { t } = useTranslation('work');
   const online = useOnline();
   const membership = useMembership(entry.orgId);
@@ -38,13 +41,14 @@ export function UnsentCard({ entry }) {
   return (
     <Card>
       <Text variant="strong" numberOfLines={4}>
-        {entry.label || t('unsent.untitled')}
+        {heading || entry.label || t('unsent.untitled')}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <StatusPill tone={TONES[state]} label={t(`unsent.${state}`)} />
-        {membership && <IconText icon={Building2}>{membership.orgName}</IconText>}
+        {membership && !heading && <IconText icon={Building2}>{membership.orgName}</IconText>}
       </View>
-      {entry.error && state !== 'waiting' && <Text variant="secondary">{entry.error.message}</Text>}
+      {entry.error && state !== 'waiting' && <Text variant="secondary">{reasonOf(entry.error)}</Text>}
+      {children}
       <View className="flex-row flex-wrap justify-end gap-2">
         {entry.item && membership && (
           <Button
@@ -55,9 +59,7 @@ export function UnsentCard({ entry }) {
           />
         )}
         <Button variant="danger" size="small" label={t('unsent.discard')} onPress={discard} />
-        {entry.error && online && (
-          <Button size="small" label={t('common:retry')} onPress={() => retryEntry(entry.id)} />
-        )}
+        {entry.error && online && <Button size="small" label={t('common:retry')} onPress={onRetry} />}
       </View>
     </Card>
   );
