@@ -1,3 +1,4 @@
+import { isOutage } from '#core/outages.js';
 import { startServer } from '../server.js';
 
 const SHUTDOWN_LIMIT_MS = 25_000;
@@ -6,6 +7,12 @@ const SHUTDOWN_LIMIT_MS = 25_000;
 export async function serve(config) {
   console.log('Starting Crewline. The first start also creates the database.');
   const server = await startServer(config);
+
+  // pg-boss does not await the statement that ends a job. If an outage fails it, the job is recovered later.
+  process.on('unhandledRejection', (err) => {
+    if (!isOutage(err)) throw err;
+    server.runtime.log.error({ err }, 'an outage left unfinished database work');
+  });
 
   let stopping;
   async function stop() {

@@ -2,6 +2,10 @@ import PgBoss from 'pg-boss';
 
 const RETRIES = { retryLimit: 12, retryDelay: 2, retryBackoff: true };
 
+// pg-boss 10 has no heartbeat, and a short time limit would cut off long jobs. So a running job renews its start.
+const HEARTBEAT_MS = 5000;
+const HEARTBEAT = `UPDATE pgboss.job SET started_on = now() WHERE name = $1 AND id = $2 AND state = 'active'`;
+
 async function install(boss, definitions) {
   await boss.start();
   const known = new Set((await boss.getQueues()).map((queue) => queue.name));
@@ -35,6 +39,9 @@ export async function openJobs({ pool, definitions, log }) {
   const wake = (name) => workers.has(name) && boss.notifyWorker(workers.get(name));
 
   async function perform(runtime, { name, run }, job) {
+    const beat = () =>
+      pool.query(HEARTBEAT, [name, job.id]).catch((err) => log.warn({ err, job: name }, 'heartbeat failed'));
+    const heartbeat = setInterval(beat, HEARTBEAT_MS).unref();
     try {
       await run(runtime, job.data);
     } catch (err) {
@@ -42,6 +49,7 @@ export async function openJobs({ pool, definitions, log }) {
       // pg-boss stores what is thrown, and the original may quote an address.
       throw new Error(err.code ?? err.name);
     } finally {
+      clearInterval(heartbeat);
       // Without this, pg-boss would wait out its polling interval before each next job.
       wake(name);
     }

@@ -20,6 +20,14 @@ export const ping = (pool) => pool.query('SELECT 1');
 export const releaseInterruptedJobs = (pool) =>
   pool.query(`UPDATE pgboss.job SET state = 'retry' WHERE state = 'active'`);
 
+/** Running jobs whose heartbeat has stopped. The lost run counts as a try, in case the job is what kills servers. */
+export const releaseSilentJobs = (pool) =>
+  pool.query(`
+    UPDATE pgboss.job
+    SET state = CASE WHEN retry_count < retry_limit THEN 'retry' ELSE 'failed' END::pgboss.job_state,
+      completed_on = CASE WHEN retry_count >= retry_limit THEN now() END
+    WHERE state = 'active' AND started_on < now() - interval '1 minute'`);
+
 export async function countJobs(pool) {
   const { rows } = await pool.query(`
     SELECT name, state::text, count(*) FROM pgboss.job

@@ -1,6 +1,7 @@
 import {
   checkpoint,
   releaseInterruptedJobs,
+  releaseSilentJobs,
   tablesToVacuum,
   vacuum,
 } from '#repositories/operations/upkeep.js';
@@ -9,6 +10,9 @@ import {
 export async function resumeJobs({ database }) {
   if (database.embedded) await releaseInterruptedJobs(database.pool);
 }
+
+/** For the jobs of a server that was killed, or that lost the database while it ran them. */
+export const recoverJobs = ({ database }) => releaseSilentJobs(database.pool);
 
 /** The embedded database has no autovacuum or checkpointer. Table by table, requests get their turn in between. */
 export async function maintainDatabase({ database }, { all }) {

@@ -1,6 +1,7 @@
-import { maintainDatabase } from '#services/operations/upkeep.js';
+import { maintainDatabase, recoverJobs } from '#services/operations/upkeep.js';
 
 export default [
+  { name: 'recover-jobs', cron: '* * * * *', run: recoverJobs, options: { retryLimit: 0 } },
   {
     name: 'vacuum-changed-tables',
     cron: '* * * * *',
