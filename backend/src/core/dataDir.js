@@ -1,15 +1,23 @@
+import { existsSync } from 'node:fs';
 import { chmod, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 import lockfile from 'proper-lockfile';
 import { OperatorError } from './operatorError.js';
 
 // The lock of a killed server goes stale after 10 seconds, so waiting a little longer tells it from a live one.
 const STALE_MS = 10_000;
+const RENEW_MS = 2000;
 const RETRIES = { retries: 26, factor: 1, minTimeout: 500, maxTimeout: 500 };
 
 const lockIn = (path) => ({ lockfilePath: join(path, 'server.lock'), stale: STALE_MS, realpath: false });
 
-export const isDataDirInUse = (path) => lockfile.check(path, lockIn(path));
+/** After a machine's sleep, a live server's lock looks stale too. So it gets the time to be renewed. */
+export async function isDataDirInUse(path) {
+  const isFresh = () => lockfile.check(path, lockIn(path));
+  if (await isFresh()) return true;
+  return existsSync(lockIn(path).lockfilePath) && delay(2.5 * RENEW_MS).then(isFresh);
+}
 
 export async function createPrivateDir(path) {
   await mkdir(path, { recursive: true, mode: 0o700 });
@@ -31,10 +39,12 @@ export async function lockDataDir(path, { onLost = endProcess } = {}) {
   }
 
   await createPrivateDir(path);
+  // Only for its wait: the lock below would take over at once from a server that has just woken.
+  await isDataDirInUse(path);
   try {
     const release = await lockfile.lock(path, {
       ...lockIn(path),
-      update: 2000,
+      update: RENEW_MS,
       retries: RETRIES,
       onCompromised,
     });
