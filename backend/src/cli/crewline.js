@@ -10,6 +10,7 @@ const COMMANDS = {
     about: 'Write the database and files to one archive. The server may be running',
   },
   restore: { operand: '<file>', about: 'Load an archive into an installation that holds no data' },
+  operator: { operand: '<email>', about: 'Make that account the operator, who adds organizations' },
 };
 
 const usage = (name) => [name, COMMANDS[name].operand].filter(Boolean).join(' ');

@@ -5,12 +5,12 @@ import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { readArchive } from '#adapters/backupArchive.js';
 import { ROLES } from '#domain/roles.js';
 import { createTestDatabase, POSTGRES_URL, runOnPostgres } from '#testing/database.js';
 import { startMailbox } from '#testing/mailbox.js';
 import { runCrewline, scratchFolder, startCrewline } from '#testing/processes.js';
 import { newAddress } from '#testing/world.js';
+import { answersTo, rowsIn } from './archives.js';
 import { allOf, eventually, keepWriting, startCable } from './support.js';
 
 /** An empty PostgreSQL database whose owner is no superuser, as a hosted one would be. */
@@ -23,38 +23,6 @@ async function createOwnedDatabase() {
     url: Object.assign(new URL(url), { username: name, password: name }).href,
     drop: () => drop().then(() => runOnPostgres(`DROP ROLE ${name}`)),
   };
-}
-
-/** What a person gets from each GET route that needs no id, and from those of each list's first record. */
-async function answersTo(person) {
-  const { paths } = (await person.raw('GET', '/openapi.json')).json;
-  const routes = Object.keys(paths).filter((path) => paths[path].get);
-  const answers = {};
-  async function ask(path) {
-    const { status, json, bytes } = await person.raw('GET', path);
-    // Exports link to their server, and each server of this test has a port of its own.
-    answers[path] = {
-      status,
-      body: json ?? bytes.toString('latin1').replaceAll(/127\.0\.0\.1:\d+/g, 'server'),
-    };
-    return json?.data?.items?.[0]?.id;
-  }
-  for (const list of routes.filter((path) => !path.includes('{'))) {
-    const id = await ask(list);
-    const below = routes.filter((path) => id && path.startsWith(`${list}/{id}`));
-    for (const path of below) await ask(path.replace('{id}', id));
-  }
-  return answers;
-}
-
-async function rowsIn(archive) {
-  const rows = [];
-  for await (const { table, file, ...record } of readArchive(archive)) {
-    if (file) rows.push(`${file} ${record.base64}`);
-    if (table && table !== 'pgboss.job')
-      rows.push(...record.rows.map((row) => `${table} ${JSON.stringify(row)}`));
-  }
-  return rows.sort();
 }
 
 describe(`a backup of the running demo, restored into ${POSTGRES_URL ? 'PostgreSQL' : 'a new folder'}`, () => {

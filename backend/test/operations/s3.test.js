@@ -6,8 +6,9 @@ import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
 import { AwsClient } from 'aws4fetch';
 import { createS3Storage } from '#adapters/s3Storage.js';
-import { freePort, launch, scratchFolder } from '#testing/processes.js';
+import { freePort, launch, runCrewline, scratchFolder } from '#testing/processes.js';
 import { startServer } from '#testing/server.js';
+import { OLD_ARCHIVE, rowsIn } from './archives.js';
 import { embeddedOnly, eventually } from './support.js';
 
 const WEED = process.env.WEED_PATH || 'weed';
@@ -63,14 +64,15 @@ async function startSeaweed() {
 }
 
 describe('files in an S3 store', { skip: embeddedOnly.skip || noStore }, () => {
-  let store, server, admin;
+  let store, settings, server, admin;
   before(async () => {
     store = await startSeaweed();
-    server = await startServer({
+    settings = {
       S3_URL: store.url,
       S3_ACCESS_KEY_ID: keys.accessKeyId,
       S3_SECRET_ACCESS_KEY: keys.secretAccessKey,
-    });
+    };
+    server = await startServer(settings);
     ({ admin } = await server.addOrganization());
   });
   after(() => Promise.all([server?.close(), store?.stop()]));
@@ -93,6 +95,21 @@ describe('files in an S3 store', { skip: embeddedOnly.skip || noStore }, () => {
   test('a wrong secret is not taken for a missing file', async () => {
     const storage = createS3Storage({ ...keys, url: store.url, secretAccessKey: 'wrong' });
     await assert.rejects(storage.get('file-1'), { code: 'STORE_FAILED', message: /SignatureDoesNotMatch/ });
+  });
+
+  test("a restore puts an archive's files into the store, and a backup takes them from there", async () => {
+    const env = { ...settings, DATA_DIR: scratchFolder() };
+    const again = join(scratchFolder(), 'again.jsonl.gz');
+    for (const args of [
+      ['restore', OLD_ARCHIVE],
+      ['backup', again],
+    ]) {
+      const { code, output } = await runCrewline(args, env);
+      assert.equal(code, 0, output);
+      assert.match(output, / 18 files/);
+    }
+    assert.deepEqual(await rowsIn(again), await rowsIn(OLD_ARCHIVE));
+    assert.equal(existsSync(join(env.DATA_DIR, 'files')), false);
   });
 
   test('with the store gone, an upload fails with 503', async () => {

@@ -36,3 +36,11 @@ export async function updateUser(db, id, changes) {
   await db.updateTable('memberships').set(profileCopy(user)).where('userId', '=', id).execute();
   return user;
 }
+
+/** Makes this account the only operator. */
+export const setOperator = (db, id) =>
+  db
+    .updateTable('users')
+    .set((eb) => ({ isOperator: eb('id', '=', id) }))
+    .where((eb) => eb('isOperator', '=', true).or('id', '=', id))
+    .execute();

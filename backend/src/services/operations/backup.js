@@ -4,19 +4,14 @@ import { writeArchive } from '#adapters/backupArchive.js';
 import { openStorage } from '#adapters/storage.js';
 import { lockDataDir } from '#core/dataDir.js';
 import { requestSnapshot } from '#core/database/embedded/snapshots.js';
-import { embeddedDirectory } from '#core/database/index.js';
 import { OperatorError } from '#core/operatorError.js';
 import { listStoredKeys } from '#repositories/files/files.js';
 import { dumpDatabase } from '#repositories/operations/dump.js';
-import { withEngine } from './engine.js';
-
-const nothingAt = (place) => new OperatorError('NO_DATABASE', `There is no Crewline database at ${place}.`);
+import { existingDirectory, nothingAt, withEngine } from './engine.js';
 
 /** An embedded database that this process may open: a copy if a server is running, or else the real one, locked. */
 async function borrowEmbedded(dataDir) {
-  const directory = embeddedDirectory(dataDir);
-  if (!existsSync(directory))
-    throw nothingAt(`${dataDir}. Give this command the server's DATA_DIR or DATABASE_URL`);
+  const directory = existingDirectory(dataDir);
   return (await requestSnapshot(dataDir)) ?? { directory, release: await lockDataDir(dataDir) };
 }
 
