@@ -1,23 +1,24 @@
 import { Server } from 'socket.io';
 import { LIMITS } from '#domain/limits.js';
-import { text } from '#domain/schemas/common.js';
-import { yup } from '#domain/validation.js';
 import { asRefusal, refusalEnvelope, successEnvelope } from '#core/envelope.js';
-import { notFound, Refusal } from '#core/errors.js';
+import { notFound } from '#core/errors.js';
 import { collectFolder } from '#core/modules.js';
 import { validate } from '#core/validate.js';
 import { asCaller } from '#services/shared/callers.js';
 import { createRoomKeeper } from './access.js';
 
-const renewalSchema = yup.object({ token: text(2000).required() });
+/**
+ * Every file in events/ exports an array of `{ event, access, body, readOnly, run(ctx, body, socket) }`, which are
+ * checked and run like routes. With `transaction: false`, `ctx` is only `{ runtime, keeper }`.
+ */
+export const loadEvents = () => collectFolder(new URL('events/', import.meta.url));
 
 /**
- * Serves socket.io on the HTTP server. Every file in events/ exports an array of
- * `{ event, access, body, readOnly, run(ctx, body, socket) }`, which are checked and run like routes. The client's
- * callback gets the same envelope as an HTTP reply; a refusal without a callback is emitted as `refusal`.
+ * Serves socket.io on the HTTP server. The client's callback gets the same envelope as an HTTP reply; a refusal
+ * without a callback is emitted as `refusal`.
  */
 export async function startRealtime(runtime, httpServer) {
-  const events = await collectFolder(new URL('events/', import.meta.url));
+  const events = await loadEvents();
   const { corsOrigins } = runtime.config;
   const io = new Server(httpServer, {
     serveClient: false,
@@ -33,17 +34,11 @@ export async function startRealtime(runtime, httpServer) {
     return { ...refusalEnvelope(refusal, languages), status: refusal.status };
   }
 
-  async function renew(socket, payload) {
-    const identity = await runtime.accessTokens.identify(validate(renewalSchema, payload).token);
-    if (identity.userId !== socket.data.caller.identity.userId) throw new Refusal('NOT_SIGNED_IN');
-    await keeper.renew(socket, identity);
-  }
-
   async function handle(socket, caller, event, payload) {
     await runtime.limitUser(caller.identity.userId);
-    if (event === 'auth:renew') return renew(socket, payload);
     if (!definitions.has(event)) throw notFound();
-    const { access, body, readOnly, run } = definitions.get(event);
+    const { access, body, readOnly, transaction = true, run } = definitions.get(event);
+    if (!transaction) return run({ runtime, keeper }, validate(body, payload), socket);
     return asCaller(runtime, caller, access, (ctx) => run(ctx, validate(body, payload), socket), {
       readOnly,
     });
