@@ -71,6 +71,33 @@ describe('a link', () => {
     });
   });
 
+  it("keeps a person's language out of the host's totals, and still serves them in it", async () => {
+    const contractor = await addContractor();
+    const { host, group } = await addHost('Shop', contractor);
+    await host.admin.patch('/organization', { readTracking: 'named' });
+    // Five of each, since aggregate tracking shows no smaller cell.
+    for (let n = 0; n < 5; n++) {
+      await contractor.guest.addPerson('Pola', { groupIds: [contractor.crew.id], language: 'pl' });
+      await host.addPerson('Ines', { role: 'partner', groupIds: [group.id], language: 'pt' });
+    }
+    await contractor.cleo.patch('/me', { language: 'pl' });
+    const audience = { groupIds: [group.id] };
+    const { id } = await host.admin.post('/news', { title: 'Keys', status: 'published', audience });
+
+    const namesOnlyInvited = (reply) => {
+      assert.match(JSON.stringify(reply), /"pt"/);
+      assert.doesNotMatch(JSON.stringify(reply), /"pl"/);
+    };
+    namesOnlyInvited(await host.admin.post('/audiences/breakdown', audience));
+    namesOnlyInvited(await host.admin.get(`/news/${id}/coverage`));
+    namesOnlyInvited(await host.admin.get(`/news/${id}/reach/breakdown`));
+    await host.admin.patch('/organization', { readTracking: 'aggregate' });
+    namesOnlyInvited(await host.admin.get(`/news/${id}/reach/breakdown`));
+
+    await host.admin.put(`/news/${id}/translations/pl`, { title: 'Klucze' });
+    assert.equal((await contractor.cleo.inOrg(host.id).get(`/news/${id}`)).title, 'Klucze');
+  });
+
   it('takes a code once, however it is typed, and only between fitting groups', async () => {
     const { guest, crew } = await addContractor();
     const host = await server.addOrganization('Shop');

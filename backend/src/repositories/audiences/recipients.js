@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { isActive, isPlaced } from '../members/people.js';
+import { countedLanguage, isActive, isPlaced } from '../members/people.js';
 import { anyOf, firstOf, rowsOf } from '../shared/sql.js';
 
 /** A subquery with the membership of every active person whom the audience reaches, once each. */
@@ -36,8 +36,8 @@ export const listPartnerGroupsReached = (ctx, audience) =>
 export const countByLanguage = (ctx, audience, defaultLanguage) =>
   rowsOf(
     ctx.db,
-    sql`select coalesce(language, ${defaultLanguage}) as language, count(*) as count
-        from ${recipientsOf(ctx, audience)} r group by 1 order by 2 desc, 1`,
+    sql`select ${countedLanguage(defaultLanguage)} as language, count(*) as count
+        from ${recipientsOf(ctx, audience)} m group by 1 order by 2 desc, 1`,
   );
 
 /** Someone in several locations counts in each; those in none make a row without a group. */

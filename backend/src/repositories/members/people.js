@@ -8,6 +8,13 @@ export const isActive = (now) =>
 /** Whether a row of group_members holds at `now`. Those that a link made can lapse. */
 export const isPlaced = (now) => sql`(ends_at is null or ends_at > ${now})`;
 
+/**
+ * The language under which the membership aliased `m` counts in totals. Only name and avatar cross a link, so a
+ * linked person counts like anyone who has chosen none.
+ */
+export const countedLanguage = (defaultLanguage) =>
+  sql`coalesce(case when not m.linked then m.language end, ${defaultLanguage})`;
+
 /** The membership aliased `m` as others see it. Someone who has left has no name or picture. */
 export const personJson = (now) => sql`case when ${isActive(now)}
   then json_build_object('userId', m.user_id, 'displayName', m.display_name, 'avatarUrl', m.avatar_url,

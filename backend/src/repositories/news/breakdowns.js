@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { countedLanguage } from '../members/people.js';
 import { anyOf, rowsOf } from '../shared/sql.js';
 import { readersOf, withReads } from './readers.js';
 
@@ -14,7 +15,7 @@ const placements = (orgId) => sql`select gm.user_id, g.id, g.sort_name, gm.direc
 export const insertCohorts = (ctx, article, defaultLanguage) =>
   sql`insert into article_cohorts (org_id, article_id, location_id, language, user_ids)
       select ${ctx.orgId}, ${article.id}, location_id, language, array_agg(user_id) from (
-        select distinct on (m.user_id) m.user_id, p.id as location_id, coalesce(m.language, ${defaultLanguage}) as language
+        select distinct on (m.user_id) m.user_id, p.id as location_id, ${countedLanguage(defaultLanguage)} as language
         from ${readersOf(ctx, article)} m left join (${placements(ctx.orgId)}) p using (user_id)
         order by m.user_id, p.direct desc, p.sort_name, p.id) placed
       group by location_id, language`.execute(ctx.db);
@@ -46,7 +47,7 @@ export const countReadsByLocation = (ctx, article) =>
 export const countReadsByLanguage = (ctx, article, defaultLanguage) =>
   rowsOf(
     ctx.db,
-    sql`select coalesce(m.language, ${defaultLanguage}) as language, count(*) as recipients, count(r.user_id) as read
+    sql`select ${countedLanguage(defaultLanguage)} as language, count(*) as recipients, count(r.user_id) as read
         from ${readersOf(ctx, article)} m ${withReads(article)} group by 1`,
   );
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { recipientsOf } from '../audiences/recipients.js';
-import { inScope, personJson } from '../members/people.js';
+import { countedLanguage, inScope, personJson } from '../members/people.js';
 import { andIf, firstOf, rowsOf } from '../shared/sql.js';
 
 /** A subquery with the membership of everyone whom the article is for: its active audience, without the author. */
@@ -96,6 +96,6 @@ export const listAcknowledgements = (ctx, id, { scope, after, limit }) =>
 export const countReadersByLanguage = (ctx, article, defaultLanguage) =>
   rowsOf(
     ctx.db,
-    sql`select coalesce(m.language, ${defaultLanguage}) as language, count(*) as readers
+    sql`select ${countedLanguage(defaultLanguage)} as language, count(*) as readers
         from ${readersOf(ctx, article)} m group by 1 order by 2 desc, 1`,
   );
