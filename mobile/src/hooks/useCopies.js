@@ -11,13 +11,12 @@ import { useMemberships } from './useSession';
  */
 export function useCopies(id) {
   const records = useCopyRecords(id);
-  const memberships = useMemberships();
+  const managed = useMemberships().filter(({ role }) => isManager(role));
   const entries = useOutbox({ originalId: records?.[0]?.originalId ?? null });
   const named = (parts) =>
-    parts.flatMap((part) => {
-      const membership = memberships.find(({ orgId, role }) => orgId === part.orgId && isManager(role));
-      return membership ? [{ ...part, orgName: membership.orgName }] : [];
-    });
+    managed.flatMap(({ orgId, orgName }) =>
+      parts.filter((part) => part.orgId === orgId).map((part) => ({ ...part, orgName })),
+    );
   const made = named(records ?? []);
   const unsent = named(entries).filter((entry) => !made.some(({ orgId }) => orgId === entry.orgId));
   return { isRead: Boolean(records), made, unsent };

@@ -18,7 +18,7 @@ export async function recordCopy(userId, record) {
   await queryClient.invalidateQueries({ queryKey: keyOf(userId) });
 }
 
-/** The records of the set that an item belongs to, the original first. Undefined while they are being read. */
+/** The records of the set that an item belongs to. Undefined while they are being read. */
 export function useCopyRecords(id) {
   const { userId } = useScope();
   const { data: records } = useQuery({
@@ -28,7 +28,5 @@ export function useCopyRecords(id) {
     meta: { persist: false },
   });
   const originalId = records?.find((record) => record.id === id)?.originalId;
-  return records
-    ?.filter((record) => record.originalId === originalId)
-    .sort((a, b) => (b.id === originalId) - (a.id === originalId));
+  return records?.filter((record) => record.originalId === originalId);
 }

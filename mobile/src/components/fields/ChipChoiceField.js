@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { toggled } from '@/utils/toggled';
 import { Chip, ChipRow } from '../Chip';
 import { Field, splitFieldProps } from './Field';
@@ -17,6 +18,7 @@ export const ChipChoiceField = formField(function ChipChoiceField(props) {
               role={multiple ? 'checkbox' : 'radio'}
               aria-checked={chosen}
               label={option.label}
+              icon={multiple && chosen ? Check : undefined}
               tone={chosen ? 'onAccent' : 'muted'}
               onPress={() => onChange(multiple ? toggled(value, option.value) : option.value)}
             />

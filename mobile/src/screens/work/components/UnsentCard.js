@@ -15,9 +15,6 @@ import { confirm } from '@/utils/confirm';
 
 const TONES = { refused: 'danger', waiting: 'warning', failing: 'warning', sending: 'draft' };
 
-/** A field's own problem says more than "check the marked fields", where none is marked. */
-const reasonOf = ({ fields, message }) => Object.values(fields ?? {})[0] ?? message;
-
 function stateOf(entry, online) {
   if (entry.status === 'refused') return 'refused';
   if (!online) return 'waiting';
@@ -47,7 +44,7 @@ export function UnsentCard({ entry, heading, onRetry = () => retryEntry(entry.id
         <StatusPill tone={TONES[state]} label={t(`unsent.${state}`)} />
         {membership && !heading && <IconText icon={Building2}>{membership.orgName}</IconText>}
       </View>
-      {entry.error && state !== 'waiting' && <Text variant="secondary">{reasonOf(entry.error)}</Text>}
+      {entry.error?.message && state !== 'waiting' && <Text variant="secondary">{entry.error.message}</Text>}
       {children}
       <View className="flex-row flex-wrap justify-end gap-2">
         {entry.item && membership && (

@@ -11,9 +11,10 @@ export function UnsentCopy({ entry }) {
   const { t } = useTranslation('copies');
   const [audience, setAudience] = useState(audienceOfEntry(entry));
   const isRefused = entry.status === 'refused';
+  const audienceProblem = entry.error?.fields?.audience;
   return (
     <UnsentCard
-      entry={{ ...entry, item: null }}
+      entry={{ ...entry, item: null, error: audienceProblem ? {} : entry.error }}
       heading={entry.orgName}
       onRetry={isRefused ? () => readdressCopy(entry, audience) : undefined}
     >
@@ -22,6 +23,7 @@ export function UnsentCopy({ entry }) {
           orgId={entry.orgId}
           label={t('audienceIn', { name: entry.orgName })}
           value={audience}
+          error={audience === audienceOfEntry(entry) ? audienceProblem : undefined}
           onChange={setAudience}
         />
       )}
