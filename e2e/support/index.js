@@ -3,38 +3,12 @@ import { after, afterEach, test as nodeTest } from 'node:test';
 import { chromium } from 'playwright-core';
 import { startServer } from '#testing/server.js';
 import { chromiumPath, skip } from './chromium.js';
+import { openDevice } from './device.js';
 
 export * from './page.js';
 
-const VIEWPORTS = { phone: { width: 390, height: 844 }, desk: { width: 1280, height: 800 } };
-const WAIT_MS = 20_000;
-
 /** node:test's `test`, skipped where there is no Chromium. */
 export const test = (name, run) => nodeTest(name, { skip, timeout: 180_000 }, run);
-
-/** What a browser holds after that person has signed in on it. */
-async function signedInState(server, person) {
-  const { refreshToken, user } = await server.stranger.post('/auth/sign-in', {
-    email: person.email,
-    password: person.password,
-  });
-  const session = { user: JSON.stringify(user), activeOrgId: JSON.stringify(person.orgId ?? null) };
-  const stored = {
-    'crewline.credentials': { serverUrl: server.url, userId: user.id },
-    'persist:session': session,
-  };
-  const localStorage = Object.entries(stored).map(([name, value]) => ({
-    name,
-    value: JSON.stringify(value),
-  }));
-  const cookie = { name: 'crewline_refresh', value: refreshToken, path: '/api/v1/auth', httpOnly: true };
-  return {
-    cookies: [
-      { ...cookie, domain: new URL(server.url).hostname, expires: -1, secure: false, sameSite: 'Strict' },
-    ],
-    origins: [{ origin: server.url, localStorage }],
-  };
-}
 
 /**
  * A real server (see backend/test/support) and a Chromium for one test file. Build the world inside tests or
@@ -54,30 +28,9 @@ export async function useApp(env) {
   });
   after(() => browser.close().then(server.close));
 
-  /**
-   * A page on a device of its own, closed after the test: as a `person` of the world, or signed out with null.
-   * Options: `path` (or a whole link), `size` ('phone' or 'desk'), `language`, and those of a Playwright context.
-   */
-  async function open(person, { path = '/', size = 'phone', language, ...options } = {}) {
-    if (person && language) await person.patch('/me', { language });
-    const context = await browser.newContext({
-      baseURL: server.url,
-      viewport: VIEWPORTS[size],
-      locale: language ?? 'en-GB',
-      timezoneId: 'Europe/Berlin',
-      // It would download every file of the app for each page. A test of offline starts passes 'allow'.
-      serviceWorkers: 'block',
-      // Headless Chromium denies them otherwise, and every screen would carry the banner about that.
-      permissions: ['notifications'],
-      storageState: person ? await signedInState(server, person) : undefined,
-      ...options,
-    });
-    context.setDefaultTimeout(WAIT_MS);
-    context.on('weberror', (failure) => pageErrors.push(failure.error().stack));
-    const page = await context.newPage();
-    await page.goto(path);
-    return page;
-  }
+  /** A page on a device of its own (see `openDevice`), closed after the test. */
+  const open = (person, options) =>
+    openDevice({ server, browser, onError: (stack) => pageErrors.push(stack) }, person, options);
 
   return { server, open };
 }

@@ -30,12 +30,14 @@ export async function screenshot(page, name) {
   await page.screenshot({ path: `${SCREENSHOTS}${name}.png`, animations: 'disabled' });
 }
 
-/** Fails on any breach of WCAG 2.2 AA that axe can find. */
-export async function assertAccessible(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate((runOnly) => window.axe.run({ runOnly }), WCAG_AA);
-  const breaches = violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+/** The breaches of WCAG 2.2 AA that axe can find. */
+export async function accessibilityBreaches(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async (runOnly) => (await window.axe.run({ runOnly, resultTypes: ['violations'] })).violations,
+    WCAG_AA,
   );
-  assert.deepEqual(breaches, []);
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
+
+export const assertAccessible = async (page) => assert.deepEqual(await accessibilityBreaches(page), []);

@@ -24,7 +24,7 @@ export function Shimmer({ width, height = 14, radius = 7 }) {
 export function ShimmerCards({ count = 4 }) {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} className="gap-3">
+    <View accessible aria-busy role="progressbar" aria-label={t('loading')} className="gap-3">
       {Array.from({ length: count }, (_card, index) => (
         <Card key={index}>
           {LINE_WIDTHS.map((width) => (

@@ -1,0 +1,91 @@
+/**
+ * Every screen of the app, on the demo's data. A stop is named after its route, with a suffix for a further state
+ * of it. `as` is one of the demo's people, `params` are the route's, `path` is for a screen that has no route, and
+ * `press` holds the catalogue keys of buttons to press on arrival.
+ */
+export function listStops(ids) {
+  const { form, recall, spring, policy, link } = ids;
+  const stopsAs = (as, stops) => Object.entries(stops).map(([name, stop]) => ({ name, as, ...stop }));
+  const of = (id, more) => ({ params: { id, ...more } });
+
+  return [
+    ...stopsAs(null, {
+      SignIn: { path: '/' },
+      'SignIn-errors': { path: '/', press: ['auth:signIn.submit'] },
+      RequestLink: { path: '/', press: ['auth:signIn.forgot'] },
+      Setup: { path: '/setup?token=sample' },
+      AcceptInvite: { path: `/invite?token=${ids.invite}` },
+      MagicLink: { path: '/magic-link?token=sample' },
+      ResetPassword: { path: '/reset-password?token=sample' },
+    }),
+    ...stopsAs('undecided', { OrgPicker: { path: '/' } }),
+    ...stopsAs('member', {
+      Timeline: {},
+      Post: of(ids.post),
+      PostComposer: {},
+      News: {},
+      Article: of(spring),
+      Tasks: {},
+      Task: of(recall),
+      Forms: {},
+      FormFill: of(form),
+      FormSent: of(form),
+      Chat: {},
+      NewChat: {},
+      Conversation: of(ids.chat),
+      MyWork: {},
+      More: {},
+      Documents: {},
+      DocumentFolder: { params: { folder: 'Safety' } },
+      Document: of(ids.document),
+      Profile: {},
+      ChangePassword: {},
+      NotificationSettings: {},
+      Privacy: {},
+      PrivacyDeletion: {},
+      OrgSwitcher: {},
+      'More-language': { press: ['more:language.title'] },
+    }),
+    ...stopsAs('manager', {
+      'News-manager': {},
+      ArticleComposer: {},
+      ArticleLanguages: of(spring),
+      ArticleTranslation: of(spring, { language: 'de' }),
+      ArticleRevisions: of(spring),
+      ArticleReach: of(spring),
+      ArticlePeople: of(policy),
+      TaskComposer: {},
+      TaskProgress: of(recall),
+      Assignment: of(recall, { userId: ids.lena }),
+      FormBuilder: of(form),
+      FormResponses: of(form),
+      FormResponse: of(ids.response),
+      Moderation: {},
+      'PostComposer-poll': { press: ['timeline:kinds.poll'] },
+    }),
+    ...stopsAs('admin', {
+      'More-admin': {},
+      PostEditor: of(ids.ownPost),
+      DocumentComposer: of(ids.document),
+      Members: {},
+      Member: of(ids.member),
+      Invite: {},
+      Groups: {},
+      NewGroup: {},
+      Group: of(ids.group),
+      OrganizationSettings: {},
+      NewOrganization: {},
+      StaffImport: {},
+      AuditLog: {},
+      Partners: {},
+      Partner: of(ids.partner),
+      Links: {},
+      OfferGroup: {},
+      AcceptOffer: {},
+      Link: of(link),
+      LinkTerms: of(link),
+      'Member-deactivate': { ...of(ids.member), press: ['admin:member.deactivate'] },
+    }),
+    ...stopsAs('partner', { 'Tasks-partner': {} }),
+  ];
+}
