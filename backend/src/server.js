@@ -1,3 +1,4 @@
+import { Session } from 'node:inspector/promises';
 import { createMail } from '#adapters/mail.js';
 import { openStorage } from '#adapters/storage.js';
 import { createAccessTokens } from '#core/accessTokens.js';
@@ -55,6 +56,15 @@ function localUrl(host, port) {
   return `http://${reachable.includes(':') ? `[${reachable}]` : reachable}:${port}`;
 }
 
+/** Loading the code leaves about 25 MiB of garbage, which V8 would hold on to for another half minute. */
+async function releaseStartUpMemory() {
+  const session = new Session();
+  session.connect();
+  await session.post('HeapProfiler.collectGarbage');
+  // Not from within the inspector's own callback, which would hang.
+  setImmediate(() => session.disconnect());
+}
+
 /** `options` are for tests: `inMemory`, `now`, `log`, `onStatement`, `onReply` and `extendApp`. */
 export async function startServer(config, options = {}) {
   const closers = [];
@@ -70,6 +80,7 @@ export async function startServer(config, options = {}) {
     closers.push(runtime.sockets.close, runtime.jobs.stop);
     closers.push(() => Promise.all([app.close(), runtime.sockets.dropClients()]));
 
+    await releaseStartUpMemory();
     await app.listen({ host: config.host, port: config.port });
     const url = localUrl(config.host, app.server.address().port);
     runtime.publicUrl = config.publicUrl ?? url;
