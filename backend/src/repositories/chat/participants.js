@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { isActive } from '../members/people.js';
-import { anyOf, firstOf, rowsOf } from '../shared/sql.js';
+import { anyOf, countForEach, firstOf, rowsOf } from '../shared/sql.js';
 
 // `conversation` is an id, or a reference to a column that holds one.
 
@@ -82,14 +82,16 @@ export const unseatEverywhere = (ctx, userId) => unseat(ctx, [userId], sql`true`
 export const unreadMessages = sql`messages unread where unread.conversation_id = p.conversation_id
   and unread.seq > p.read_seq and unread.sender_id <> p.user_id and unread.deleted_at is null`;
 
-export async function countUnreadMessages({ db, orgId, actor }) {
-  const { count } = await firstOf(
+export const countUnreadMessages = ({ db }, actors) =>
+  countForEach(
     db,
-    sql`select coalesce(sum((select count(*) from ${unreadMessages})), 0)::integer as count from participants p
-        where p.org_id = ${orgId} and p.user_id = ${actor.userId} and not p.has_left`,
+    actors,
+    ({
+      orgId,
+      userId,
+    }) => sql`select coalesce(sum((select count(*) from ${unreadMessages})), 0) from participants p
+      where p.org_id = ${orgId} and p.user_id = ${userId} and not p.has_left`,
   );
-  return count;
-}
 
 export async function listWithUnread({ db }, conversationId) {
   const rows = await rowsOf(

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { addressedTo, feedOf, readableBy } from '../items/access.js';
 import { itemColumns } from '../items/items.js';
-import { andIf, anyOf, firstOf, holdsWords, rowsOf } from '../shared/sql.js';
+import { andIf, anyOf, countForEach, firstOf, holdsWords, rowsOf } from '../shared/sql.js';
 import { tallyOf } from './tallies.js';
 
 /** Only a reader's newest articles count as unread, so that the badge costs the same after years. */
@@ -111,8 +111,8 @@ export function listUnread(ctx, options) {
   return cardsOf(ctx, firstRows(onOneShelf(rows), options), options);
 }
 
-export const countUnreadArticles = async ({ db, actor }) =>
-  (await firstOf(db, sql`select count(*) as count from ${unread(actor)} u`)).count;
+export const countUnreadArticles = ({ db }, actors) =>
+  countForEach(db, actors, (actor) => sql`select count(*) from ${unread(actor)} u`);
 
 /** The actor's own drafts, scheduled or archived articles, last changed first. */
 export function listUnpublished(ctx, options) {

@@ -16,3 +16,9 @@ export const andIf = (value, condition) => (value ? sql`and ${condition(value)}`
 
 export const rowsOf = async (db, query) => (await query.execute(db)).rows;
 export const firstOf = async (db, query) => (await rowsOf(db, query))[0];
+
+/** The number that `countOf` selects for each of the actors, in one statement however many there are. */
+export async function countForEach(db, actors, countOf) {
+  const counts = actors.map((actor) => sql`(${countOf(actor)})`);
+  return (await firstOf(db, sql`select array[${sql.join(counts)}]::integer[] as counts`)).counts;
+}

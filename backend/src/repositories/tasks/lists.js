@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { feedOf, readableBy } from '../items/access.js';
 import { itemColumns } from '../items/items.js';
-import { andIf, firstOf, rowsOf } from '../shared/sql.js';
+import { andIf, countForEach, rowsOf } from '../shared/sql.js';
 
 /** Stands for "no deadline" in a cursor, as it sorts last too. */
 export const NEVER = '9999-12-31T23:59:59.999Z';
@@ -57,5 +57,10 @@ export function listByDate(ctx, { owned, after, limit }) {
   );
 }
 
-export const countToDo = async (ctx) =>
-  (await firstOf(ctx.db, sql`select count(*) from assignments a where ${own(ctx)} and ${stillToDo}`)).count;
+export const countToDo = ({ db }, actors) =>
+  countForEach(
+    db,
+    actors,
+    (actor) =>
+      sql`select count(*) from assignments a where ${own({ orgId: actor.orgId, actor })} and ${stillToDo}`,
+  );

@@ -1,7 +1,6 @@
 import { readCursor, toPage } from '#core/paging.js';
 import { updateUser } from '#repositories/accounts/users.js';
 import { loadActors } from '../shared/callers.js';
-import { switchScope } from '../shared/context.js';
 import { callHooks } from '../shared/hooks.js';
 
 export const presentUser = ({ id, email, displayName, avatarUrl, language, isOperator, createdAt }) => ({
@@ -17,11 +16,7 @@ export const presentUser = ({ id, email, displayName, avatarUrl, language, isOpe
 export const changeProfile = async (ctx, changes) =>
   presentUser(await updateUser(ctx.db, ctx.user.id, changes));
 
-async function describeMembership(ctx, actor) {
-  const counts = await switchScope(ctx, actor.orgId, (inside) =>
-    callHooks({ ...inside, actor }, 'countUnread'),
-  );
-  const unread = Object.assign({ news: 0, tasks: 0, chat: 0 }, ...counts);
+function describeMembership(actor, unread) {
   const { name, ...settings } = actor.organization;
   return {
     orgId: actor.orgId,
@@ -37,7 +32,10 @@ async function describeMembership(ctx, actor) {
 export async function listMemberships(ctx, { cursor, limit }) {
   const actors = await loadActors(ctx, ctx.user.id, { after: readCursor(cursor, 'id'), limit: limit + 1 });
   const page = toPage(actors, limit, (actor) => [actor.orgId]);
-  const items = [];
-  for (const actor of page.items) items.push(await describeMembership(ctx, actor));
+  if (!page.items.length) return page;
+  const { news, tasks, chat } = Object.assign({}, ...(await callHooks(ctx, 'countUnread', page.items)));
+  const items = page.items.map((actor, n) =>
+    describeMembership(actor, { news: news[n], tasks: tasks[n], chat: chat[n] }),
+  );
   return { ...page, items };
 }

@@ -8,7 +8,7 @@ export { enforcePartnerRule as membersChanged } from './conversations.js';
 
 export const readsFileHolder = (ctx, { kind, ids }) => kind === FILE_HOLDER && readsAnyMessage(ctx, ids);
 
-export const countUnread = async (ctx) => ({ chat: await countUnreadMessages(ctx) });
+export const countUnread = async (ctx, actors) => ({ chat: await countUnreadMessages(ctx, actors) });
 
 export const exportPerson = async (ctx, userId) => ({
   conversations: await listConversationsOf(ctx, userId),

@@ -3,7 +3,7 @@ import { countUnreadArticles } from '#repositories/news/lists.js';
 import * as personalData from '#repositories/news/personalData.js';
 import { bumpRosterVersion } from '#repositories/news/tallies.js';
 
-export const countUnread = async (ctx) => ({ news: await countUnreadArticles(ctx) });
+export const countUnread = async (ctx, actors) => ({ news: await countUnreadArticles(ctx, actors) });
 
 export const membersChanged = (ctx) => bumpRosterVersion(ctx);
 

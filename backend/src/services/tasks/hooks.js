@@ -45,7 +45,7 @@ export async function organizationChanged(ctx, { timeZone }, before) {
   await followZones(ctx);
 }
 
-export const countUnread = async (ctx) => ({ tasks: await countToDo(ctx) });
+export const countUnread = async (ctx, actors) => ({ tasks: await countToDo(ctx, actors) });
 
 export const exportPerson = async (ctx, userId) => ({
   tasks: await listTasksBy(ctx, userId),
