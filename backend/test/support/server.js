@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after } from 'node:test';
+import { setTimeout as delay } from 'node:timers/promises';
 import pino from 'pino';
 import { loadConfig } from '#core/config.js';
 import { collectFolder } from '#core/modules.js';
@@ -11,6 +12,9 @@ import { testControls } from './controls.js';
 import { createTestDatabase, POSTGRES_URL } from './database.js';
 import { startMailbox } from './mailbox.js';
 import { createWorld } from './world.js';
+
+const UNFINISHED_JOBS = `select from pgboss.job
+  where state < 'completed' and start_after <= now() and name not like '\\_\\_%'`;
 
 /** A reply that strays from its documented shape, by a missing or an extra key, fails its request. */
 function holdToShape({ route, returns }, result) {
@@ -59,6 +63,11 @@ export async function startServer(env = {}) {
     async runJob(name, data) {
       const jobs = await collectFolder(new URL('../../src/workers/jobs/', import.meta.url));
       return jobs.find((job) => job.name === name).run(server.runtime, data);
+    },
+
+    /** Waits until no job is due or running. */
+    async jobsFinished() {
+      while ((await server.runtime.database.pool.query(UNFINISHED_JOBS)).rowCount) await delay(20);
     },
 
     /** The SQL statements that services send while `work` runs. */

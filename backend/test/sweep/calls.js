@@ -1,4 +1,4 @@
-import { SECRET } from './plantedWorld.js';
+import { SECRET } from './planting.js';
 
 const PASSWORD = 'not-their-password';
 const EMAIL = 'nobody@example.test';
