@@ -37,3 +37,14 @@ export const titlesOf = async (person, query) =>
   (await person.get(`/tasks?${query}`)).items.map(({ title }) => title);
 export const exportOf = async (person, task) =>
   parse(await person.get(`/tasks/${task.id}/export`), { bom: true, columns: true });
+
+export const PAST = '2020-01-01T09:00:00.000Z';
+export const FUTURE = '2090-01-01T09:00:00.000Z';
+
+export const addForm = (manager) =>
+  manager.post('/forms', {
+    title: 'Count',
+    fields: [{ id: 'units', type: 'number', label: 'Units', required: true }],
+  });
+export const respond = (person, task, units) =>
+  person.post(`/forms/${task.formId}/responses`, { taskId: task.id, answers: { units } });
