@@ -29,10 +29,16 @@ const IN_POLICIES = {
 
 // Where queries apply what the policies decided.
 const IN_REPOSITORIES = {
-  'CallExpression[callee.name=/^(readableBy|addressedTo|ownedBy)$/]': '() => sql`true`',
+  'CallExpression[callee.name=/^(readableBy|addressedTo|ownedBy|takesPart)$/]': '() => sql`true`',
   'CallExpression[callee.name="inScope"] > .arguments:last-child': EVERYONE,
   'CallExpression[callee.name="anyOf"]:has(Identifier[name="principals"])':
     '() => sql`any(array(select principal_id from audience_rows))`',
+};
+
+// Where services refuse on a policy's word, or keep an event from partners.
+const IN_SERVICES = {
+  'IfStatement[consequent.argument.callee.name=/^(forbidden|notFound)$/] > .test': NO,
+  'Property[key.name="staffOnly"] > Literal': NO,
 };
 
 function checksIn(file, kinds) {
@@ -55,6 +61,8 @@ const checksUnder = (folder, kinds) =>
 
 /** Every access check, outer ones before those inside them. */
 export const listChecks = () =>
-  [...checksUnder('policies', IN_POLICIES), ...checksUnder('repositories', IN_REPOSITORIES)].map(
-    (check, id) => ({ id, ...check }),
-  );
+  [
+    ...checksUnder('policies', IN_POLICIES),
+    ...checksUnder('services', IN_SERVICES),
+    ...checksUnder('repositories', IN_REPOSITORIES),
+  ].map((check, id) => ({ id, ...check }));

@@ -13,9 +13,9 @@ import { listChecks } from './checks.js';
 
 const TESTS = join(ROOT, 'backend/test');
 const PROBE = new URL('probe.js', import.meta.url).href;
-const SWEEP = 'sweep/leaks.test.js';
+const SWEEPS = /^sweep/;
 const PROOFS = /^(sweep|partners\/randomWorlds)/;
-const NOT_ABOUT_ACCESS = /^(core|operations|imports|sweep\/badInput)/;
+const NOT_ABOUT_ACCESS = /^(core|operations|imports|speed|sweep\/badInput)/;
 const TIME_LIMIT_MS = 600_000;
 
 // Half the cores: the database needs the others.
@@ -38,16 +38,22 @@ async function run(test, checks, remove) {
 /** A test file with every check in place: it must pass, and tells which checks it ever made say no. */
 async function runUntouched(test, checks) {
   const result = await run(test, checks, false);
-  if (!result.passed) throw new Error(`${test} fails with every check in place: ${result.failure?.name}`);
+  if (!result.passed) throw new Error(`${test} fails with every check in place`, { cause: result.failure });
   console.log(`${test} passes, and meets ${result.refusing.length} of the checks`);
   return result;
 }
+
+/** A test that failed without meeting the check may have had another cause, so it must fail twice. */
+const isDueTo = async (check, test, { name, metInThisTest }) =>
+  metInThisTest || (await run(test, [check], true)).failure?.name === name;
 
 async function tryRemoval(check, untouched) {
   // Taking out a check changes nothing for a test in which it never said no.
   for (const { test } of untouched.filter(({ refusing }) => refusing.includes(check.id))) {
     const { failure } = await run(test, [check], true);
-    if (failure?.asserted) return { outcome: PROOFS.test(test) ? 'proof' : 'feature', test, failure };
+    if (failure?.asserted && (await isDueTo(check, test, failure))) {
+      return { outcome: PROOFS.test(test) ? 'proof' : 'feature', test, failure };
+    }
     // Without its record a request often cannot go on at all.
     if (failure?.crashed && check.needsRecord) return { outcome: 'crash', test, failure };
   }
@@ -55,7 +61,7 @@ async function tryRemoval(check, untouched) {
 }
 
 const OUTCOMES = {
-  proof: 'caught by the sweep or the random worlds',
+  proof: 'caught by a sweep or the random worlds',
   feature: "caught by a feature's test",
   crash: 'left with no record to give, so that the request fails',
   missed: 'MISSED',
@@ -73,7 +79,7 @@ const tests = (chosenTests.length ? chosenTests : listFiles(TESTS))
   .filter((test) => test.endsWith('.test.js') && !NOT_ABOUT_ACCESS.test(test));
 
 const untouched = await inParallel(tests, (test) => runUntouched(test, checks));
-untouched.sort((a, b) => (b.test === SWEEP) - (a.test === SWEEP) || a.ms - b.ms);
+untouched.sort((a, b) => SWEEPS.test(b.test) - SWEEPS.test(a.test) || a.ms - b.ms);
 
 const outcomes = await inParallel(checks, async (check) => {
   const { outcome, test, failure } = await tryRemoval(check, untouched);

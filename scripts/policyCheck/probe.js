@@ -6,27 +6,35 @@ import { isMainThread } from 'node:worker_threads';
 
 // Loaded before a test file. It notes which checks said no, takes them out if asked to, and reports on descriptor 3.
 
+const showsServerError = ({ status, message, actual }) =>
+  status >= 500 || /answered 5\d\d|^5\d\d$/m.test(`${message}\n${inspect(actual)}`);
+
 function watch({ checks, remove }) {
   const refusing = new Set();
+  let metInThisTest = false;
   let failure;
 
   register('./loader.js', import.meta.url, { data: checks });
   globalThis.policyGate = (id, open, value) => {
     const opened = open(value);
-    if (opened !== (typeof opened === 'boolean' ? Boolean(value) : value)) refusing.add(id);
+    if (opened !== (typeof opened === 'boolean' ? Boolean(value) : value)) {
+      refusing.add(id);
+      metInThisTest = true;
+    }
     return remove ? opened : value;
   };
 
+  beforeEach(() => {
+    // Unlike an exit, this lets the file close its server and drop its database.
+    if (failure) throw new Error('An earlier test has failed');
+    metInThisTest = false;
+  });
   afterEach(({ name, error }) => {
     if (!error || failure) return;
-    const { code, message, actual, status } = error.cause ?? error;
-    const crashed =
-      status === 500 || /answered 500|SERVER_ERROR|^500$/m.test(`${message}\n${inspect(actual)}`);
-    failure = { name, crashed, asserted: code === 'ERR_ASSERTION' && !crashed };
-  });
-  // Unlike an exit, this lets the file close its server and drop its database.
-  beforeEach(() => {
-    if (failure) throw new Error('An earlier test has failed');
+    const cause = error.cause ?? error;
+    const crashed = showsServerError(cause);
+    const asserted = cause.code === 'ERR_ASSERTION' && !crashed;
+    failure = { name, message: cause.message, crashed, asserted, metInThisTest };
   });
   process.on('exit', () => writeSync(3, JSON.stringify({ refusing: [...refusing], failure })));
 }
