@@ -1,5 +1,7 @@
+import { fileURLToPath } from 'node:url';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
+import imports from 'eslint-plugin-import';
 import globals from 'globals';
 
 // A layer imports only from its own row and the rows below it.
@@ -62,21 +64,42 @@ const layered = (root, layers, rulesFor) =>
     })),
   );
 
+const folder = (path) => fileURLToPath(new URL(path, import.meta.url));
+
+const APP_ALIASES = {
+  '@': [folder('mobile/src')],
+  '#domain': [folder('domain/src')],
+  '#testing': [folder('backend/test/support')],
+};
+
+// With no type checker, these rules are what notices a wrong import before the code runs.
+const importChecks = {
+  plugins: imports.flatConfigs.recommended.plugins,
+  settings: {
+    'import/ignore': ['node_modules', '\\.(json|css)$'],
+    // For the `imports` of package.json, which the plugin's own resolver does not read.
+    'import/resolver': {
+      typescript: { alias: APP_ALIASES },
+    },
+  },
+  rules: {
+    'import/no-unresolved': ['error', { ignore: ['^(?!\\.|@/|#)'] }],
+    'import/named': 'error',
+    'import/default': 'error',
+    'import/namespace': 'error',
+    // Its search for connected components costs more here than it saves.
+    'import/no-cycle': ['error', { disableScc: true }],
+    'import/no-named-as-default-member': 'off',
+  },
+};
+
 export default [
   { ignores: ['data/', 'data-demo/', 'mobile/dist*/', 'mobile/.expo/', 'mobile/android/', 'mobile/ios/'] },
   js.configs.recommended,
   { ignores: ['mobile/**', 'domain/src/**'], languageOptions: { globals: globals.node } },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   ...expo.map((config) => ({ ...config, basePath: 'mobile' })),
-  {
-    files: ['mobile/**/*.js'],
-    // Metro and jest resolve the aliases, and fail on an import that is missing.
-    rules: {
-      'import/no-unresolved': 'off',
-      'import/namespace': 'off',
-      'import/no-named-as-default-member': 'off',
-    },
-  },
+  importChecks,
   { files: ['mobile/src/**/*.js'], ignores: ['**/*.test.js'], rules: { 'react/jsx-no-literals': 'error' } },
   {
     files: ['mobile/*.js', 'mobile/test/**', 'mobile/**/*.test.js'],
