@@ -1,6 +1,7 @@
 export const INTERFACE_LANGUAGES = ['en', 'de', 'fr', 'es', 'pt', 'pl', 'tr', 'ar'];
 
 const RIGHT_TO_LEFT_SCRIPTS = ['Arab', 'Hebr', 'Thaa', 'Syrc', 'Nkoo', 'Adlm', 'Rohg'];
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const MAX_TAG_LENGTH = 35;
 const MAX_REMEMBERED_TAGS = 1000;
 
@@ -46,3 +47,7 @@ export const interfaceLanguage = (...preferences) =>
     .find(Boolean) ?? 'en';
 
 export const isRightToLeft = (tag) => RIGHT_TO_LEFT_SCRIPTS.includes(writtenForm(tag).split('-')[1]);
+
+/** A name that is safe inside a sentence in `language`: it is isolated wherever two directions could meet. */
+export const nameWithin = (language, name) =>
+  isRightToLeft(language) || RIGHT_TO_LEFT_LETTER.test(name) ? `\u2068${name}\u2069` : name;

@@ -12,6 +12,3 @@ export const foldText = (text) =>
 export const searchWords = (query) => foldText(query).split(/\s+/).filter(Boolean);
 
 export const normalizeEmail = (address) => address.trim().toLowerCase();
-
-/** Keeps a name in another script from flipping the direction of the line around it. */
-export const isolateDirection = (text) => `\u2068${text}\u2069`;

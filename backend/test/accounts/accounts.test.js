@@ -81,6 +81,17 @@ describe('invites', () => {
     assert.equal((await known.get('/me/memberships')).items.length, 2);
   });
 
+  it("keep a name in another script from turning the mail's lines around", async () => {
+    const subjectOf = async (name, language) => {
+      const email = newAddress();
+      await (await server.addOrganization(name)).admin.post('/invites', { email, language });
+      return (await server.nextMail(email)).subject;
+    };
+    assert.equal(await subjectOf('Northwind', 'en'), 'Join Northwind on Crewline');
+    assert.equal(await subjectOf('مستشفى 2', 'en'), 'Join \u2068مستشفى 2\u2069 on Crewline');
+    assert.match(await subjectOf('Northwind', 'ar'), /\u2068Northwind\u2069/);
+  });
+
   it('can be sent again, be revoked, and expire', async () => {
     const email = newAddress();
     const { invitee } = await inviteTo(org, email);

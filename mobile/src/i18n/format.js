@@ -1,7 +1,5 @@
-import { isRightToLeft } from '#domain/languages.js';
-import { isolateDirection } from '#domain/text.js';
+import { nameWithin } from '#domain/languages.js';
 
-const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
@@ -60,9 +58,7 @@ export function formatRelative(value, now = Date.now()) {
   return Math.abs(days) < 7 ? relative.format(days, 'day') : formatDate(value);
 }
 
-/** A name that is safe inside a sentence: it is isolated wherever two directions could meet. */
-export const formatName = (name) =>
-  isRightToLeft(locale) || RIGHT_TO_LEFT_LETTER.test(name) ? isolateDirection(name) : name;
+export const formatName = (name) => nameWithin(locale, name);
 
 export const formatList = (names) => intl('ListFormat').format(names.map(formatName));
 

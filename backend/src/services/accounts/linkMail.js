@@ -1,3 +1,4 @@
+import { nameWithin } from '#domain/languages.js';
 import { wordingFor } from '#core/wording.js';
 import { findUser, findUserByEmail } from '#repositories/accounts/users.js';
 import { findInviteWithOrganization } from '#repositories/members/invites.js';
@@ -46,6 +47,6 @@ export const mailInviteLink = (runtime, { inviteId }) =>
     return worded(t, 'invite', invite.email, {
       link: await issueLink(ctx, 'invite', { inviteId }),
       role: t(`mail:roles.${invite.role}`),
-      organization: invite.orgName,
+      organization: nameWithin(t.lng, invite.orgName),
     });
   });

@@ -1,3 +1,4 @@
+import { nameWithin } from '#domain/languages.js';
 import { wordingForActor } from '#core/wording.js';
 import { mayActAs } from '#policies/actors.js';
 import { findGroups } from '#repositories/members/groups.js';
@@ -18,7 +19,12 @@ export async function mailAdmin(runtime, { orgId, userId, topic, groupId, linkId
     const t = wordingForActor(actor);
     const [group] = await findGroups(ctx, groupId ? [groupId] : []);
     const link = `${runtime.publicUrl}/admin/${linkId ? `links/${linkId}` : 'partners'}`;
-    const values = { ...counts, organization: actor.organization.name, group: group?.name, link };
+    const values = {
+      ...counts,
+      organization: nameWithin(t.lng, actor.organization.name),
+      group: group && nameWithin(t.lng, group.name),
+      link,
+    };
     const { email } = await findMember(ctx, userId);
     return {
       to: email,
