@@ -37,6 +37,18 @@ test('a local deadline holds in each zone across clock changes, and follows a ch
   assert.deepEqual(await dueFor(task), ['01-10T00:00', '01-10T06:00', '01-10T00:00']);
 });
 
+test('saving a task unchanged moves no deadline, also in the hour that a clock change repeats', async () => {
+  const { lead, hamburg, join, send } = await addChain(server);
+  const mia = await join('Mia', [hamburg]);
+  for (const deadline of [{ dueAt: '2037-10-25T01:30:00.000Z' }, { dueLocal: '2037-10-25T02:30' }]) {
+    const task = await send([hamburg], deadline);
+    const before = await assignmentOf(mia, task);
+    const saved = await lead.patch(`/tasks/${task.id}`, { dueAt: task.dueAt, dueLocal: task.dueLocal });
+    assert.deepEqual({ ...saved, ...deadline }, saved);
+    assert.deepEqual(await assignmentOf(mia, task), before);
+  }
+});
+
 test('a scheduled task waits for its time, and for a steward', async () => {
   server.setClock('2037-01-05T10:00Z');
   const { org, lead, hamburg, join, send } = await addChain(server);
