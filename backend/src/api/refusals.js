@@ -1,15 +1,16 @@
+import { megabytes } from '#domain/files.js';
 import { canonicalLanguage } from '#domain/languages.js';
 import { asRefusal, refusalEnvelope } from '#core/envelope.js';
 import { Refusal } from '#core/errors.js';
 
-export const acceptedLanguages = (header = '') =>
+const acceptedLanguages = (header = '') =>
   header.split(',', 10).map((entry) => canonicalLanguage(entry.split(';')[0].trim()));
 
 /** Fastify's own complaints about a request, as refusals from the catalogue. */
 function fromFramework(error, request) {
   if (error.statusCode === 413) {
     return new Refusal('REQUEST_TOO_LARGE', {
-      values: { megabytes: request.routeOptions.bodyLimit / 2 ** 20 },
+      values: { megabytes: megabytes(request.routeOptions.bodyLimit) },
     });
   }
   return error.statusCode >= 400 && error.statusCode < 500 ? new Refusal('MALFORMED_REQUEST') : error;

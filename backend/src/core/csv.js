@@ -1,5 +1,6 @@
 import { pipeline } from 'node:stream';
 import { stringify } from 'csv-stringify';
+import { decimalMarkOf } from '#domain/forms/decimals.js';
 import { Download } from './download.js';
 
 const NOT_IN_FILE_NAMES = /[\\/:*?"<>|\p{Control}]/gu;
@@ -9,19 +10,19 @@ const NOT_IN_FILE_NAMES = /[\\/:*?"<>|\p{Control}]/gu;
  * where the language writes a decimal comma, spreadsheets expect semicolons between cells.
  */
 export function csvDownload({ name, language, header, rows }) {
-  const decimalComma = (0.5).toLocaleString(language).includes(',');
+  const decimalMark = decimalMarkOf(language);
   const csv = stringify({
     bom: true,
     header: true,
     columns: header,
-    delimiter: decimalComma ? ';' : ',',
+    delimiter: decimalMark === ',' ? ';' : ',',
     record_delimiter: 'windows',
     quoted_match: /[\r\n]/,
     escape_formulas: true,
     cast: {
       date: (time) => time.toISOString(),
       number: (value) => ({
-        value: String(value).replace('.', decimalComma ? ',' : '.'),
+        value: String(value).replace('.', decimalMark),
         escape_formulas: false,
       }),
     },

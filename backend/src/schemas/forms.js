@@ -1,5 +1,5 @@
 import { FIELD_TYPES, FORM_STATUSES } from '#domain/forms/fields.js';
-import { choice, id, pageQuery } from '#domain/schemas/common.js';
+import { choice, counter, id, pageQuery } from '#domain/schemas/common.js';
 import { yup } from '#domain/validation.js';
 import {
   arrayOf,
@@ -24,11 +24,7 @@ export const formQuery = yup.object({ original: yup.boolean() });
 
 const selection = {
   taskId: id(),
-  version: yup
-    .number()
-    .integer()
-    .min(1)
-    .max(2 ** 31 - 1),
+  version: counter().min(1),
 };
 export const selectionQuery = yup.object(selection);
 export const responsesQuery = pageQuery(selection);

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { yup } from '../validation.js';
-import { attachments, clientId, id, ids, text } from './common.js';
+import { attachments, clientId, counter, id, ids, text } from './common.js';
 
 export const CHAT_LIMITS = { text: 10_000, others: 250 };
 
@@ -20,11 +20,7 @@ export const messageChangesSchema = yup.object({ text: text(CHAT_LIMITS.text).de
 
 /** Without `seq`, everything in the conversation has been read. */
 export const readMarkSchema = yup.object({
-  seq: yup
-    .number()
-    .integer()
-    .min(0)
-    .max(2 ** 31 - 1),
+  seq: counter(),
 });
 
 /** A socket event names its conversation in the payload, where a route has it in the path. */

@@ -30,6 +30,14 @@ export const text = (max) => verbatim(max).transform(whenText((value) => value.t
 
 export const choice = (values) => string().oneOf(values);
 
+/** A version or sequence number, which must fit an integer column. */
+export const counter = () =>
+  yup
+    .number()
+    .integer()
+    .min(0)
+    .max(2 ** 31 - 1);
+
 export const id = () =>
   string()
     .transform(whenText((value) => value.toLowerCase()))

@@ -1,7 +1,18 @@
 import { FIELD_TYPES, fixedAnswersOf, FORM_LIMITS, FORM_STATUSES, isChoice } from '../forms/fields.js';
 import { LIMITS } from '../limits.js';
 import { problem, yup } from '../validation.js';
-import { audience, choice, clientId, id, ids, instant, languageTag, listOf, text } from './common.js';
+import {
+  audience,
+  choice,
+  clientId,
+  counter,
+  id,
+  ids,
+  instant,
+  languageTag,
+  listOf,
+  text,
+} from './common.js';
 import { byLanguage } from './translations.js';
 
 const { minOptions, maxOptions } = FORM_LIMITS;
@@ -99,11 +110,7 @@ export const newFormSchema = formChangesSchema.shape({
 
 /** The answers are checked against their version of the form: see forms/answers.js. */
 export const responseSchema = yup.object({
-  formVersion: yup
-    .number()
-    .integer()
-    .min(1)
-    .max(2 ** 31 - 1),
+  formVersion: counter().min(1),
   answers: yup
     .mixed((value) => typeof value === 'object' && !Array.isArray(value))
     .default({})

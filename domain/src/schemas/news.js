@@ -6,6 +6,7 @@ import {
   audience,
   choice,
   clientId,
+  counter,
   ids,
   instant,
   languageTag,
@@ -23,13 +24,6 @@ export const NEWS_LIMITS = {
   inlineImages: 50,
   xliffBytes: 1024 * 1024,
 };
-
-const counter = () =>
-  yup
-    .number()
-    .integer()
-    .min(0)
-    .max(2 ** 31 - 1);
 
 /** `version` is the one that was edited (0 for a new translation), `sourceRevision` the original that was seen. */
 export const translationSchema = yup.object({
