@@ -1,10 +1,11 @@
 import { ITEM_KINDS } from '#domain/items.js';
-import { choice, pageQuery, searchText } from '#domain/schemas/common.js';
+import { choice, id, pageQuery, searchText } from '#domain/schemas/common.js';
 import { arrayOf, boolean, integer, oneOf, record, string, time, uuid } from './shapes.js';
 
 const PERSON_STATES = ['approved', 'waiting', 'barred'];
 
-export const linkPeopleQuery = pageQuery({ state: choice(PERSON_STATES) });
+export const linksQuery = pageQuery({ groupId: id() });
+export const linkPeopleQuery = pageQuery({ state: choice(PERSON_STATES), q: searchText() });
 export const partnersQuery = pageQuery({ q: searchText() });
 
 const terms = { requiresApproval: boolean, endsAt: time.nullable() };
@@ -33,12 +34,12 @@ export const partner = record({
   ...profile,
   groups: arrayOf(record({ id: uuid, name: string })),
   linked: boolean,
+  sources: arrayOf(string),
   accessEndsAt: time.nullable(),
   lastActiveAt: time.nullable(),
 });
 
 export const accessReview = partner.shape({
-  sources: arrayOf(string),
   knownPeople: integer,
   readable: record(Object.fromEntries(ITEM_KINDS.map((kind) => [kind, integer]))),
 });

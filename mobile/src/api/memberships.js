@@ -1,6 +1,9 @@
+import i18next from 'i18next';
+
 import { membershipsLoaded } from '@/redux/sessionSlice';
 import { currentSession, currentUserId, store } from '@/redux/store';
 import { createEmitter } from '@/utils/emitter';
+import { showToast } from '@/utils/toast';
 
 import { saveCache } from './cache/persistence';
 import { queryClient } from './cache/queryClient';
@@ -45,6 +48,8 @@ async function syncMemberships(api) {
   for (const old of before) {
     const now = memberships.find(({ orgId }) => orgId === old.orgId);
     if (accessOf(now) !== accessOf(old)) dropOrganizationCache(old.orgId);
+    if (!now && memberships.length)
+      showToast({ message: i18next.t('work:accessEnded', { name: old.orgName }) });
   }
   // With the last membership gone, the server refuses the refresh, and its reason is shown at sign-in.
   if (before.length && !memberships.length) await refreshTokens();

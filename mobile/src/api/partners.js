@@ -8,11 +8,26 @@ const useLinkChange = (request, options) =>
   useOrgMutation({ request, refresh: ['link', 'member'], ...options });
 
 export const useLinks = () => useOrgList({ ...LINKS, path: '/links' });
+export const useGroupLinks = (groupId) =>
+  useOrgList({ ...LINKS, path: '/links', params: { groupId, limit: 100 } });
 export const useLink = (id) => useOrgQuery({ ...LINKS, id, path: `/links/${id}` });
-export const useLinkPeople = (id, state) =>
-  useOrgList({ ...LINKS, path: `/links/${id}/people`, params: { state, limit: 100 } });
+export const useLinkPeople = (id, filter) =>
+  useOrgList({
+    ...LINKS,
+    keepPrevious: Boolean(filter.q),
+    path: `/links/${id}/people`,
+    params: { ...filter, limit: 100 },
+  });
 
-export const useOfferGroup = () => useLinkChange((api, offer) => api.create('/links', offer));
+/** Offers the group `groupId`, or else a new partner group of that `name`. */
+export const useOfferGroup = () =>
+  useLinkChange(
+    async (api, { groupId, name, ...terms }) => {
+      groupId ??= (await api.create('/groups', { name, kind: 'partner' })).id;
+      return api.create('/links', { groupId, ...terms });
+    },
+    { refresh: ['link', 'group'] },
+  );
 export const usePreviewOffer = () =>
   useOrgMutation({ request: (api, body) => api.post('/links/preview', body) });
 export const useAcceptOffer = () => useLinkChange((api, body) => api.post('/links/accept', body));

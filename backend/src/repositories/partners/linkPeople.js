@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { inGroups, isActive } from '../members/people.js';
-import { andIf, anyOf, json, rowsOf } from '../shared/sql.js';
+import { andIf, anyOf, holdsWords, json, rowsOf } from '../shared/sql.js';
 
 const userIdsOf = async (db, query) => (await rowsOf(db, query)).map(({ userId }) => userId);
 
@@ -64,12 +64,13 @@ export const settleLinkedMemberships = ({ db, orgId }, userIds) =>
 
 const STATE = sql`case when m.barred then 'barred' when p.approved then 'approved' else 'waiting' end`;
 
-export const listLinkPeople = ({ db }, linkId, { state, after, limit }) =>
+export const listLinkPeople = ({ db }, linkId, { state, q, after, limit }) =>
   rowsOf(
     db,
     sql`select m.user_id, m.display_name, m.avatar_url, m.sort_name, p.added_at, ${STATE} as state
         from link_people p join memberships m using (org_id, user_id)
         where p.link_id = ${linkId} ${andIf(state, () => sql`${STATE} = ${state}`)}
+          ${andIf(q, () => holdsWords(sql`m.sort_name`, q))}
           ${andIf(after, ([name, id]) => sql`(m.sort_name, m.user_id) > (${name}, ${id})`)}
         order by m.sort_name, m.user_id limit ${limit}`,
   );

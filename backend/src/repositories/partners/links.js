@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { andIf, firstOf, rowsOf } from '../shared/sql.js';
+import { andIf, anyOf, firstOf, rowsOf } from '../shared/sql.js';
 
 export const insertLink = (db, link) => db.insertInto('groupLinks').values(link).execute();
 
@@ -40,7 +40,7 @@ export const findOffer = ({ db, now }, codeHash) =>
         where l.code_hash = ${codeHash} and l.status = 'offered' and least(l.code_expires_at, l.ends_at) > ${now}`,
   );
 
-export const describeLinks = ({ db }, orgId, { id, before, limit }) =>
+export const describeLinks = ({ db }, orgId, { id, groupId, before, limit }) =>
   rowsOf(
     db,
     sql`select l.*, own.id as own_group_id, own.name as own_group_name, other.name as other_org_name, people.*
@@ -52,17 +52,18 @@ export const describeLinks = ({ db }, orgId, { id, before, limit }) =>
               count(*) filter (where not p.approved and not m.barred) as waiting_count
             from link_people p join memberships m using (org_id, user_id) where p.link_id = l.id) people
         where (l.org_id = ${orgId} or l.guest_org_id = ${orgId})
-          ${andIf(id, () => sql`l.id = ${id}`)} ${andIf(before, ([key]) => sql`l.id < ${key}`)}
+          ${andIf(id, () => sql`l.id = ${id}`)} ${andIf(groupId, () => sql`own.id = ${groupId}`)}
+          ${andIf(before, ([key]) => sql`l.id < ${key}`)}
         order by l.id desc limit ${limit}`,
   );
 
-/** The names of the organizations whose links bring a person to the host. */
-export async function listSourceNames({ db }, hostId, userId) {
+/** For each of these people whom links bring to the host, the names of the organizations that they come from. */
+export async function findSourceNames({ db }, hostId, userIds) {
   const rows = await rowsOf(
     db,
-    sql`select distinct guest.name from link_people p join group_links l on l.id = p.link_id
-        join organizations guest on guest.id = l.guest_org_id
-        where p.org_id = ${hostId} and p.user_id = ${userId} order by 1`,
+    sql`select p.user_id, array_agg(distinct guest.name) as names
+        from link_people p join group_links l on l.id = p.link_id join organizations guest on guest.id = l.guest_org_id
+        where p.org_id = ${hostId} and p.user_id = ${anyOf(userIds)} group by p.user_id`,
   );
-  return rows.map(({ name }) => name);
+  return new Map(rows.map(({ userId, names }) => [userId, names]));
 }

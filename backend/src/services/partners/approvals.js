@@ -7,10 +7,11 @@ import { audit } from '../shared/audit.js';
 import { announceLinkChange, applyLinks } from './linkedRoster.js';
 import { getLink, lockOpenLink } from './links.js';
 
-export async function listLinkPeople(ctx, id, { state, cursor, limit }) {
+export async function listLinkPeople(ctx, id, { state, q, cursor, limit }) {
   await loadHostedLink(ctx, id);
   const rows = await people.listLinkPeople(ctx, id, {
     state,
+    q,
     after: readCursor(cursor, 'text', 'id'),
     limit: limit + 1,
   });

@@ -37,8 +37,8 @@ const describe = (ctx, filter) =>
 
 export const getLink = async (ctx, id) => present(ctx, found((await describe(ctx, { id, limit: 1 }))[0]));
 
-export async function listLinks(ctx, { cursor, limit }) {
-  const rows = await describe(ctx, { before: readCursor(cursor, 'id'), limit: limit + 1 });
+export async function listLinks(ctx, { groupId, cursor, limit }) {
+  const rows = await describe(ctx, { groupId, before: readCursor(cursor, 'id'), limit: limit + 1 });
   return toPage(
     rows,
     limit,

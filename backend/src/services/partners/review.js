@@ -5,7 +5,7 @@ import { found, notFound } from '#core/errors.js';
 import { allItems, readCursor, toPage } from '#core/paging.js';
 import { wordingForActor } from '#core/wording.js';
 import { knownPeopleScope } from '#policies/people.js';
-import { listSourceNames } from '#repositories/partners/links.js';
+import { findSourceNames } from '#repositories/partners/links.js';
 import * as review from '#repositories/partners/review.js';
 import { findPeople } from '../members/people.js';
 import { audit } from '../shared/audit.js';
@@ -21,11 +21,13 @@ export async function listPartners(ctx, { q, userId, cursor, limit }) {
     after: readCursor(cursor, 'text', 'id'),
     limit: limit + 1,
   });
+  const userIds = rows.map((row) => row.userId);
+  const sources = await switchScope(ctx, null, (across) => findSourceNames(across, ctx.orgId, userIds));
   return toPage(
     rows,
     limit,
     (row) => [row.sortName, row.userId],
-    ({ sortName, ...partner }) => partner,
+    ({ sortName, ...partner }) => ({ ...partner, sources: sources.get(partner.userId) ?? [] }),
   );
 }
 
@@ -40,7 +42,6 @@ async function withAccess(ctx, partner) {
   const actor = await loadPartner(ctx, partner.userId);
   return {
     ...partner,
-    sources: await switchScope(ctx, null, (across) => listSourceNames(across, ctx.orgId, actor.userId)),
     knownPeople: await review.countOthersInScope(ctx, actor.userId, knownPeopleScope(actor)),
     readable: await review.countReadableItems(ctx.db, actor, ITEM_KINDS),
   };

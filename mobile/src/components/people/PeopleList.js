@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isPartner } from '#domain/roles.js';
 import { usePeople } from '@/api/members';
 import { useSearch } from '@/hooks/useSearch';
+import { useMembership } from '@/hooks/useSession';
 import { Avatar } from '../Avatar';
 import { ExternalMark } from '../ExternalMark';
 import { SearchField } from '../fields/SearchField';
@@ -13,6 +15,8 @@ export function PeopleList({ selectedIds, onToggle, managersOnly, excludeIds = [
   const { t } = useTranslation('audience');
   const search = useSearch();
   const people = usePeople({ q: search.q, managersOnly });
+  const { role, orgName } = useMembership();
+  const nobody = isPartner(role) ? t('partners:noContacts', { name: orgName }) : t('noPeople');
   const selected = new Set(selectedIds);
   return (
     <View className="flex-1">
@@ -22,7 +26,7 @@ export function PeopleList({ selectedIds, onToggle, managersOnly, excludeIds = [
         query={people}
         items={people.items.filter(({ userId }) => !excludeIds.includes(userId))}
         header={header}
-        empty={{ message: search.q ? t('common:noMatches') : t('noPeople') }}
+        empty={{ message: search.q ? t('common:noMatches') : nobody }}
         renderItem={({ item: person }) => (
           <OptionRow
             multiple

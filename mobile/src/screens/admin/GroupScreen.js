@@ -8,6 +8,7 @@ import { groupChangesSchema } from '#domain/schemas/members.js';
 import { useChangeGroup, useGroup } from '@/api/groups';
 import { Banner } from '@/components/Banner';
 import { TextField } from '@/components/fields/TextField';
+import { LinkedGroupNotice } from '@/components/partners/LinkedGroupNotice';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
 import { QueryScreen } from '@/components/screen/QueryScreen';
 import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
@@ -66,6 +67,7 @@ function GroupForm({ group }) {
   return (
     <ComposerScreen title={name} subtitle={t(`common:groupKinds.${kind}`)} {...saving}>
       {group.archived && <Banner tone="warning" icon={Archive} message={t('group.isArchived')} />}
+      <LinkedGroupNotice groupId={id} />
       <TextField control={form.control} name="name" label={t('name')} />
       <PlacementFields control={form.control} kind={kind} groupId={id} />
       <GroupActions group={group} />

@@ -16,10 +16,10 @@ import { AccessFields } from './components/AccessFields';
 export default function InviteScreen({ route }) {
   const { t } = useTranslation('admin');
   const { defaultLanguage } = useMembership();
-  const groupId = route.params?.groupId;
+  const { groupId, role = 'member' } = route.params ?? {};
   const form = useForm({
     resolver: schemaResolver(inviteSchema),
-    defaultValues: { email: '', role: 'member', groupIds: groupId ? [groupId] : [], language: null },
+    defaultValues: { email: '', role, groupIds: groupId ? [groupId] : [], language: null },
   });
   const sending = useSubmit(form, useInvite(), {
     label: t('invite.send'),

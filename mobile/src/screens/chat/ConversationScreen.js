@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConversation } from '@/api/chat';
 import { Banner } from '@/components/Banner';
+import { ExternalMark } from '@/components/ExternalMark';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { hasContent, QueryFallback } from '@/components/query/QueryFallback';
 import { DetailScreen } from '@/components/screen/DetailScreen';
@@ -43,7 +44,13 @@ function Conversation({ conversation }) {
       leading={<ConversationAvatar conversation={conversation} size={40} />}
       title={conversationName(conversation)}
       subtitle={typists.length ? typing : t('common:postingIn', { name: orgName })}
-      actions={!conversation.direct && <ParticipantsButton others={conversation.others} />}
+      actions={
+        conversation.direct ? (
+          conversation.hasPartners && <ExternalMark />
+        ) : (
+          <ParticipantsButton others={conversation.others} />
+        )
+      }
       footer={<Footer conversation={conversation} />}
     >
       <MessageList conversation={conversation} onChoose={setChosenRow} />

@@ -16,6 +16,7 @@ import { DetailScreen } from '@/components/screen/DetailScreen';
 import { QueryScreen } from '@/components/screen/QueryScreen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useOrganizationLine } from '@/hooks/useOrganizationLine';
 import { formatDateTime } from '@/i18n/format';
 import { AcknowledgeButton, AcknowledgedNote } from './components/Acknowledgement';
 import { ArticleBody } from './components/ArticleBody';
@@ -54,6 +55,7 @@ function Article({ article }) {
   const dates = publishedAt && [formatDateTime(publishedAt), revision > 1 && t('revision', { revision })];
   return (
     <DetailScreen
+      subtitle={useOrganizationLine()}
       actions={article.canManage && <ArticleActions article={article} />}
       footer={article.awaitsAck && <AcknowledgeButton article={article} language={language} />}
     >

@@ -11,6 +11,7 @@ import { translationSchema } from '#domain/schemas/news.js';
 import { useDownload } from '@/api/files';
 import { useDeleteTranslation, useSaveTranslation } from '@/api/news';
 import { ActionMenu } from '@/components/ActionMenu';
+import { ReadersNotice } from '@/components/audience/ReadersNotice';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Field } from '@/components/fields/Field';
@@ -108,6 +109,7 @@ function Translator({ article, language }) {
       notice={failure}
       {...submitting}
     >
+      <ReadersNotice audience={article.audience} />
       {stored?.outdated && (
         <Banner
           tone="warning"

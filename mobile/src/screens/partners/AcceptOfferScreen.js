@@ -1,15 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { linkAcceptanceSchema, linkCodeSchema } from '#domain/schemas/partners.js';
 import { useAcceptOffer, usePreviewOffer } from '@/api/partners';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { TextField } from '@/components/fields/TextField';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
 import { useSubmit } from '@/hooks/useSubmit';
 import { formatDateTime } from '@/i18n/format';
 import { schemaResolver, showFieldErrors } from '@/i18n/validation';
-import { LinkGroupField } from './components/LinkFields';
+import { LinkGroupField, useGroupOptions } from './components/LinkFields';
 
 function Acceptance({ code, offer: { orgName: name, requiresApproval, endsAt } }) {
   const { t } = useTranslation('partners');
@@ -17,6 +20,8 @@ function Acceptance({ code, offer: { orgName: name, requiresApproval, endsAt } }
     resolver: schemaResolver(linkAcceptanceSchema),
     defaultValues: { code, groupId: null },
   });
+  const navigation = useNavigation();
+  const options = useGroupOptions({ partner: false });
   const accepting = useSubmit(form, useAcceptOffer(), {
     label: t('accept.submit'),
     done: () => t('accept.done', { name }),
@@ -26,7 +31,20 @@ function Acceptance({ code, offer: { orgName: name, requiresApproval, endsAt } }
       <Banner message={t('accept.effect', { name })} />
       {requiresApproval && <Banner tone="warning" message={t('accept.approval', { name })} />}
       {endsAt && <Banner tone="warning" message={t('endsOn', { time: formatDateTime(endsAt) })} />}
-      <LinkGroupField control={form.control} label={t('accept.group')} />
+      <LinkGroupField
+        control={form.control}
+        label={t('accept.group')}
+        hint={t('accept.groupHint')}
+        options={options}
+        disabled={!options.length}
+      />
+      <Button
+        variant="text"
+        icon={Plus}
+        label={t('admin:group.new')}
+        className="self-start"
+        onPress={() => navigation.navigate('NewGroup')}
+      />
     </ComposerScreen>
   );
 }
@@ -53,6 +71,7 @@ export default function AcceptOfferScreen() {
         autoCapitalize="characters"
         autoCorrect={false}
         label={t('accept.code')}
+        hint={t('accept.codeHint')}
         onSubmitEditing={check}
       />
     </ComposerScreen>

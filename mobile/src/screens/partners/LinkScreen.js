@@ -1,5 +1,6 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Unlink from 'lucide-react-native/icons/unlink';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 import { useEndLink, useLink } from '@/api/partners';
 import { DetailScreen } from '@/components/screen/DetailScreen';
@@ -13,12 +14,13 @@ function LinkDetail({ link, navigation }) {
   const { t } = useTranslation('partners');
   const end = useEndLink(link.id);
   const isHost = link.side === 'host';
+  const ending = link.status === 'offered' ? 'withdraw' : 'end';
 
   async function endLink() {
     const question = {
-      title: t('end.question'),
-      message: t('end.effect'),
-      confirmLabel: t('end.action'),
+      title: t(`${ending}.question`),
+      message: t(`${ending}.effect`),
+      confirmLabel: t(`${ending}.action`),
       destructive: true,
     };
     if (await confirm(question)) end.mutate();
@@ -29,6 +31,12 @@ function LinkDetail({ link, navigation }) {
       <LinkCard link={link} />
       {link.status !== 'ended' && (
         <SettingsGroup>
+          <SettingsRow
+            icon={UsersRound}
+            label={t(`links.members.${link.side}`)}
+            description={t(`links.membersHint.${link.side}`)}
+            onPress={() => navigation.navigate('Members', isHost ? undefined : { groupId: link.groupId })}
+          />
           {isHost && (
             <SettingsRow
               icon={SlidersHorizontal}
@@ -40,7 +48,7 @@ function LinkDetail({ link, navigation }) {
             destructive
             chevron={false}
             icon={Unlink}
-            label={t('end.action')}
+            label={t(`${ending}.action`)}
             disabled={end.isPending}
             onPress={endLink}
           />

@@ -1,19 +1,38 @@
-import { useForm } from 'react-hook-form';
+import Copy from 'lucide-react-native/icons/copy';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { newGroupSchema } from '#domain/schemas/members.js';
 import { linkOfferSchema } from '#domain/schemas/partners.js';
 import { useOfferGroup } from '@/api/partners';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { TextField } from '@/components/fields/TextField';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
 import { DetailScreen } from '@/components/screen/DetailScreen';
 import { Text } from '@/components/Text';
 import { schemaResolver, showFieldErrors } from '@/i18n/validation';
+import { PASSING, passOnText } from '@/platform/passOnText';
+import { showToast } from '@/utils/toast';
 import { LinkCard } from './components/LinkCard';
-import { LinkGroupField, TermsFields } from './components/LinkFields';
+import { LinkGroupField, TermsFields, useGroupOptions } from './components/LinkFields';
+
+const NEW_GROUP = 'new';
+
+const resolveChosen = schemaResolver(linkOfferSchema, ({ name, ...offer }) => offer);
+const resolveNew = schemaResolver(
+  linkOfferSchema.omit(['groupId']).concat(newGroupSchema.pick(['name'])),
+  ({ groupId, ...offer }) => offer,
+);
+const resolver = (values) => (values.groupId === NEW_GROUP ? resolveNew : resolveChosen)(values);
 
 function OfferCode({ link, onDone }) {
   const { t } = useTranslation('partners');
+  async function passOn() {
+    await passOnText(link.code);
+    if (PASSING === 'copy') showToast({ tone: 'success', message: t('offer.copied') });
+  }
   return (
     <DetailScreen
       title={t('offer.title')}
@@ -24,6 +43,12 @@ function OfferCode({ link, onDone }) {
         <Text selectable variant="heading" language="en" className="text-center">
           {link.code}
         </Text>
+        <Button
+          variant="secondary"
+          icon={PASSING === 'copy' ? Copy : Share2}
+          label={t(`offer.${PASSING}`)}
+          onPress={passOn}
+        />
       </Card>
       <Banner message={t('offer.passOn')} />
       <LinkCard link={link} />
@@ -35,9 +60,12 @@ export default function OfferScreen({ navigation }) {
   const { t } = useTranslation('partners');
   const offer = useOfferGroup();
   const form = useForm({
-    resolver: schemaResolver(linkOfferSchema),
-    defaultValues: { groupId: null, requiresApproval: false, endsAt: null },
+    resolver,
+    defaultValues: { groupId: NEW_GROUP, name: '', requiresApproval: false, endsAt: null },
   });
+  const { control } = form;
+  const groups = useGroupOptions({ partner: true });
+  const isNew = useWatch({ control, name: 'groupId' }) === NEW_GROUP;
   const send = form.handleSubmit((values) =>
     offer.mutate(values, { onError: (error) => showFieldErrors(form, error) }),
   );
@@ -50,13 +78,16 @@ export default function OfferScreen({ navigation }) {
       submit={{ label: t('offer.submit'), busy: offer.isPending, onPress: send }}
     >
       <Banner message={t('offer.effect')} />
-      <LinkGroupField
-        partner
-        control={form.control}
-        label={t('common:groupKinds.partner')}
-        hint={t('offer.groupHint')}
-      />
-      <TermsFields control={form.control} />
+      {groups.length > 0 && (
+        <LinkGroupField
+          control={control}
+          label={t('common:groupKinds.partner')}
+          hint={t('offer.groupHint')}
+          options={[{ value: NEW_GROUP, label: t('offer.newGroup') }, ...groups]}
+        />
+      )}
+      {isNew && <TextField control={control} name="name" label={t('offer.groupName')} />}
+      <TermsFields control={control} />
     </ComposerScreen>
   );
 }

@@ -1,6 +1,5 @@
 import UserCog from 'lucide-react-native/icons/user-cog';
 import { useTranslation } from 'react-i18next';
-import { ITEM_KINDS } from '#domain/items.js';
 import { usePartnerContacts, usePartnerReview } from '@/api/partners';
 import { PersonRow } from '@/components/PersonRow';
 import { QueryList } from '@/components/query/QueryList';
@@ -8,9 +7,8 @@ import { DetailScreen } from '@/components/screen/DetailScreen';
 import { QueryScreen } from '@/components/screen/QueryScreen';
 import { Section } from '@/components/Section';
 import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
-import { Text } from '@/components/Text';
-import { formatNumber } from '@/i18n/format';
 import { PartnerCard } from './components/PartnerCard';
+import { ReadableCounts } from './components/ReadableCounts';
 
 function Review({ partner, navigation }) {
   const { t } = useTranslation('partners');
@@ -33,15 +31,7 @@ function Review({ partner, navigation }) {
               />
             </SettingsGroup>
             <Section title={t('review.reads')}>
-              <SettingsGroup>
-                {ITEM_KINDS.map((kind) => (
-                  <SettingsRow
-                    key={kind}
-                    label={t(`review.kinds.${kind}`)}
-                    trailing={<Text variant="strong">{formatNumber(partner.readable[kind])}</Text>}
-                  />
-                ))}
-              </SettingsGroup>
+              <ReadableCounts readable={partner.readable} />
             </Section>
             <Section title={t('review.finds', { number: partner.knownPeople })} />
           </>

@@ -12,7 +12,10 @@ import { PartnerCard } from './components/PartnerCard';
 export default function PartnersScreen({ navigation }) {
   const { t } = useTranslation('partners');
   const search = useSearch();
-  const invite = { label: t('admin:invite.open'), onPress: () => navigation.navigate('Invite') };
+  const invite = {
+    label: t('admin:invite.open'),
+    onPress: () => navigation.navigate('Invite', { role: 'partner' }),
+  };
   return (
     <DetailScreen
       title={t('review.title')}

@@ -6,6 +6,7 @@ import { wasSent } from '#domain/tasks.js';
 
 import { useUploading } from '@/api/files';
 import { useSaveTask, useTaskToEdit } from '@/api/tasks';
+import { ReadersNotice } from '@/components/audience/ReadersNotice';
 import { Banner } from '@/components/Banner';
 import { AlsoSendFields } from '@/components/copies/AlsoSendFields';
 import { AttachmentsField } from '@/components/files/AttachmentsField';
@@ -87,6 +88,7 @@ function Composer({ task, coOwners, defaultValues }) {
       notice={problem && <Banner tone="danger" message={t('composer.check')} />}
     >
       {isSent && <Banner message={t('composer.fixedParts')} />}
+      {isSent && <ReadersNotice audience={task.audience} />}
       <WordingFields control={control} autoFocus={!defaultValues.title} />
       {!isSent && <RecipientsField control={control} name="audience" />}
       <AlsoSendFields others={others} />

@@ -19,6 +19,7 @@ import { QueryScreen } from '@/components/screen/QueryScreen';
 import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
 import { Text } from '@/components/Text';
 import { useOnline } from '@/hooks/useOnline';
+import { useOrganizationLine } from '@/hooks/useOrganizationLine';
 import { useMembership, useUser } from '@/hooks/useSession';
 import { formatRelative, languageName } from '@/i18n/format';
 import { scrollToView } from '@/utils/scrollToView';
@@ -119,6 +120,7 @@ function Task({ task, navigation }) {
   return (
     <DetailScreen
       title={t('task')}
+      subtitle={useOrganizationLine()}
       actions={<ActionMenu title={task.title} actions={useTaskActions(task)} />}
       scrollRef={scrollRef}
       footer={footer}

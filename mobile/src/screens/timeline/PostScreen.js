@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { QueryList } from '@/components/query/QueryList';
 import { DetailScreen } from '@/components/screen/DetailScreen';
 import { QueryScreen } from '@/components/screen/QueryScreen';
+import { useOrganizationLine } from '@/hooks/useOrganizationLine';
 import { useSocketEvent } from '@/hooks/useSocketEvent';
 import { CommentBox } from './components/CommentBox';
 import { CommentEditor } from './components/CommentEditor';
@@ -21,6 +22,7 @@ function Thread({ post, comments, onDeleted }) {
   return (
     <DetailScreen
       title={t(`kinds.${post.kind}`)}
+      subtitle={useOrganizationLine()}
       scroll={false}
       footer={<CommentBox post={post} onSent={showLatest} />}
     >

@@ -1,6 +1,12 @@
-import { pageQuery } from '#domain/schemas/common.js';
 import * as input from '#domain/schemas/partners.js';
-import { link, linkPeopleQuery, linkPerson, offeredLink, offerPreview } from '#schemas/partners.js';
+import {
+  link,
+  linkPeopleQuery,
+  linkPerson,
+  linksQuery,
+  offeredLink,
+  offerPreview,
+} from '#schemas/partners.js';
 import { page } from '#schemas/shapes.js';
 import { decideOnPeople, listLinkPeople } from '#services/partners/approvals.js';
 import { changeLink, endLink, getLink, listLinks } from '#services/partners/links.js';
@@ -10,7 +16,7 @@ export default [
   {
     route: 'GET /links',
     summary: 'Links with other organizations, as host or guest',
-    query: pageQuery(),
+    query: linksQuery,
     returns: page(link),
     run: (ctx, { query }) => listLinks(ctx, query),
   },

@@ -9,6 +9,7 @@ import { IconText } from '@/components/IconText';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { formatDateTime } from '@/i18n/format';
+import { EndDate } from './EndDate';
 
 const STATUS_TONES = { offered: 'draft', active: 'success', ended: 'muted' };
 
@@ -24,7 +25,9 @@ export function LinkCard({ link, onPress }) {
         <StatusPill tone={STATUS_TONES[status]} label={t(`links.status.${status}`)} />
       </View>
       <View className="gap-1">
-        <IconText icon={Network}>{t(`links.side.${side}`, { group: groupName })}</IconText>
+        <IconText icon={Network}>
+          {status === 'ended' ? groupName : t(`links.side.${side}`, { group: groupName })}
+        </IconText>
         {status === 'active' && (
           <IconText icon={UsersRound}>{t('audience:people', { count: peopleCount })}</IconText>
         )}
@@ -38,9 +41,7 @@ export function LinkCard({ link, onPress }) {
             {t('links.codeUntil', { time: formatDateTime(codeExpiresAt) })}
           </IconText>
         )}
-        {status !== 'ended' && endsAt && (
-          <IconText icon={CalendarClock}>{t('endsOn', { time: formatDateTime(endsAt) })}</IconText>
-        )}
+        {status !== 'ended' && endsAt && <EndDate time={endsAt} />}
       </View>
     </Card>
   );

@@ -5,14 +5,15 @@ import { SelectField } from '@/components/fields/SelectField';
 import { SwitchField } from '@/components/fields/SwitchField';
 import { useGroupTree } from '@/hooks/useGroupTree';
 
-/** A form's `groupId`: one of the partner groups, or one of the others. */
-export function LinkGroupField({ partner, ...field }) {
+/** The partner groups, or all the others, as a field's options. */
+export function useGroupOptions({ partner }) {
   const { tree } = useGroupTree();
-  const options = tree.groups
-    .filter((group) => (group.kind === 'partner') === Boolean(partner))
+  return tree.groups
+    .filter((group) => (group.kind === 'partner') === partner)
     .map((group) => ({ value: group.id, label: group.name, description: tree.pathTo(group) }));
-  return <SelectField name="groupId" icon={Network} options={options} {...field} />;
 }
+
+export const LinkGroupField = (field) => <SelectField name="groupId" icon={Network} {...field} />;
 
 export function TermsFields({ control }) {
   const { t } = useTranslation('partners');

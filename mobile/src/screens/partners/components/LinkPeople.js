@@ -5,20 +5,24 @@ import { View } from 'react-native';
 import { useDecideOnPeople, useLinkPeople } from '@/api/partners';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { SearchField } from '@/components/fields/SearchField';
 import { FilterChips } from '@/components/FilterChips';
 import { PersonRow } from '@/components/PersonRow';
 import { QueryList } from '@/components/query/QueryList';
+import { useSearch } from '@/hooks/useSearch';
 import { formatDate } from '@/i18n/format';
 import { confirm } from '@/utils/confirm';
 
 const STATES = ['approved', 'waiting', 'barred'];
 const MOST_AT_ONCE = 1000;
+const FOUND_AT_A_GLANCE = 10;
 
 /** The host's list of the people whom a link brings, to approve or bar. */
 export function LinkPeople({ link, header }) {
   const { t } = useTranslation('partners');
   const [state, setState] = useState(link.waitingCount ? 'waiting' : 'approved');
-  const people = useLinkPeople(link.id, state);
+  const search = useSearch();
+  const people = useLinkPeople(link.id, { state, q: search.q });
   const decide = useDecideOnPeople(link.id);
 
   const approve = (chosen) =>
@@ -34,21 +38,30 @@ export function LinkPeople({ link, header }) {
   }
 
   const listed = people.items.slice(0, MOST_AT_ONCE);
-  const small = { size: 'small', disabled: decide.isPending };
+  const counts = { approved: link.peopleCount, waiting: link.waitingCount };
+  const button = (decision, { displayName: name }) => ({
+    size: 'small',
+    label: t(`people.${decision}`),
+    'aria-label': `${t(`people.${decision}`)} ${name}`,
+    disabled: decide.isPending,
+  });
   return (
     <QueryList
       dense
       query={people}
       keyExtractor={(person) => person.userId}
-      empty={{ icon: UsersRound, message: t('people.empty') }}
+      empty={{ icon: UsersRound, message: search.q ? t('common:noMatches') : t(`people.nobody.${state}`) }}
       header={
         <>
           {header}
           <FilterChips
-            options={STATES.map((value) => ({ value, label: t(`people.${value}`) }))}
+            options={STATES.map((value) => ({ value, label: t(`people.${value}`), count: counts[value] }))}
             value={state}
             onChange={setState}
           />
+          {counts.approved + counts.waiting > FOUND_AT_A_GLANCE && (
+            <SearchField label={t('common:search')} {...search.props} />
+          )}
           {state === 'waiting' && listed.length > 1 && (
             <Button
               label={t('people.approveListed', { number: listed.length })}
@@ -59,18 +72,18 @@ export function LinkPeople({ link, header }) {
         </>
       }
       renderItem={({ item }) => (
-        <Card flush className="gap-2 p-3">
-          <PersonRow
-            person={{ ...item, external: true }}
-            detail={t('people.added', { date: formatDate(item.addedAt) })}
-          />
-          <View className="flex-row flex-wrap justify-end gap-2">
+        <Card flush className="flex-row flex-wrap items-center justify-end gap-2 p-3">
+          <View className="min-w-48 flex-1">
+            <PersonRow
+              person={{ ...item, external: true }}
+              detail={t('people.added', { date: formatDate(item.addedAt) })}
+            />
+          </View>
+          <View className="flex-row gap-2">
             {state !== 'barred' && (
-              <Button {...small} variant="secondary" label={t('people.bar')} onPress={() => bar(item)} />
+              <Button {...button('bar', item)} variant="secondary" onPress={() => bar(item)} />
             )}
-            {state !== 'approved' && (
-              <Button {...small} label={t('people.approve')} onPress={() => approve([item])} />
-            )}
+            {state !== 'approved' && <Button {...button('approve', item)} onPress={() => approve([item])} />}
           </View>
         </Card>
       )}

@@ -1,5 +1,4 @@
 import Activity from 'lucide-react-native/icons/activity';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Link2 from 'lucide-react-native/icons/link-2';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,8 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconText } from '@/components/IconText';
 import { PersonRow } from '@/components/PersonRow';
-import { formatDateTime, formatList, formatRelative } from '@/i18n/format';
+import { formatList, formatRelative } from '@/i18n/format';
+import { EndDate } from './EndDate';
 
 export function PartnerCard({ partner, onPress }) {
   const { t } = useTranslation('partners');
@@ -20,13 +20,8 @@ export function PartnerCard({ partner, onPress }) {
       />
       <View className="gap-1">
         {!linked && <IconText icon={Mail}>{t('review.invited')}</IconText>}
-        {linked && !sources && <IconText icon={Link2}>{t('review.linked')}</IconText>}
-        {sources?.length > 0 && (
-          <IconText icon={Link2}>{t('review.linkedFrom', { names: sources })}</IconText>
-        )}
-        <IconText icon={CalendarClock}>
-          {accessEndsAt ? t('endsOn', { time: formatDateTime(accessEndsAt) }) : t('review.noEnd')}
-        </IconText>
+        {sources.length > 0 && <IconText icon={Link2}>{t('review.linkedFrom', { names: sources })}</IconText>}
+        <EndDate time={accessEndsAt} />
         <IconText icon={Activity}>
           {lastActiveAt
             ? t('review.lastActive', { time: formatRelative(lastActiveAt) })
