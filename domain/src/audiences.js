@@ -9,3 +9,18 @@ export const audiencePrincipals = (orgId, { allOrg, groupIds, userIds }) => [
   ...groupIds,
   ...userIds,
 ];
+
+export const audienceOf = (userIds) => ({ ...EMPTY_AUDIENCE, userIds });
+
+/** What `after` names and `before` did not. */
+export function addedTo(before, after) {
+  const added = (list) => {
+    const known = new Set(before[list]);
+    return after[list].filter((id) => !known.has(id));
+  };
+  return {
+    allOrg: after.allOrg && !before.allOrg,
+    groupIds: added('groupIds'),
+    userIds: added('userIds'),
+  };
+}

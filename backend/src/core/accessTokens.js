@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { Refusal } from './errors.js';
 
 const ALGORITHM = 'HS256';
-export const ACCESS_TOKEN_SECONDS = 15 * 60;
+const ACCESS_TOKEN_SECONDS = 15 * 60;
 
 /** A token only proves who is asking. Their sign-in and membership are looked up on every request. */
 export async function createAccessTokens(secret) {

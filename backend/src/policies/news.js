@@ -10,6 +10,12 @@ export const loadArticle = async (ctx, id, options) =>
 export const loadManagedArticle = async (ctx, id, options) =>
   withArticle(ctx, await loadManagedItem(ctx, 'article', id, options));
 
+/** An article, and the people whose reading the actor may see and remind. */
+export async function loadFollowedArticle(ctx, id) {
+  const article = await loadArticle(ctx, id);
+  return { article, scope: followUpScope(ctx.actor, article) };
+}
+
 /** Whether the actor is one of those whom the article is for, so that their read counts. */
 export const isReaderOf = (actor, article) => article.inAudience && article.authorId !== actor.userId;
 

@@ -9,7 +9,7 @@ const roomsOf = ({ orgId, role, principals }) => [
 ];
 
 /** The rooms that a socket's caller may be in, and the time at which that must be looked at again. */
-export async function grantFor(runtime, caller) {
+async function grantFor(runtime, caller) {
   const { userId, expiresAt } = caller.identity;
   const actors = await asCaller(runtime, caller, 'user', (ctx) => loadActors(ctx, userId), {
     readOnly: true,

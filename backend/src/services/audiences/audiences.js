@@ -1,4 +1,4 @@
-import { audiencePrincipals, EMPTY_AUDIENCE } from '#domain/audiences.js';
+import { addedTo, audiencePrincipals, EMPTY_AUDIENCE } from '#domain/audiences.js';
 import { problem } from '#domain/validation.js';
 import { invalid, Refusal } from '#core/errors.js';
 import { mayAddress } from '#policies/audiences.js';
@@ -6,16 +6,10 @@ import * as recipients from '#repositories/audiences/recipients.js';
 import { findGroups } from '#repositories/members/groups.js';
 import { findStandings } from '#repositories/members/memberships.js';
 
-const added = (ids, before) => {
-  const known = new Set(before);
-  return ids.filter((id) => !known.has(id));
-};
-
 /** Refuses an audience that the actor may not address, or that newly names an unknown group or person. */
 export async function checkAudience(ctx, audience, before = EMPTY_AUDIENCE) {
   if (!mayAddress(ctx.actor, audience)) throw new Refusal('AUDIENCE_NOT_ALLOWED');
-  const groupIds = added(audience.groupIds, before.groupIds);
-  const userIds = added(audience.userIds, before.userIds);
+  const { groupIds, userIds } = addedTo(before, audience);
   if (groupIds.length && (await findGroups(ctx, groupIds)).length < groupIds.length) {
     throw invalid({ audience: problem('validation:unknownGroup') });
   }

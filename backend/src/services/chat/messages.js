@@ -1,4 +1,4 @@
-import { EMPTY_AUDIENCE } from '#domain/audiences.js';
+import { audienceOf } from '#domain/audiences.js';
 import { problem } from '#domain/validation.js';
 import { found, invalid, Refusal } from '#core/errors.js';
 import { newId } from '#core/ids.js';
@@ -40,7 +40,7 @@ export async function sendMessage(ctx, { conversationId, clientId, ...sent }) {
   const userIds = othersThanActor(ctx, memberIds);
   emitInside(ctx, memberIds, 'message:new', message);
   emitOutside(ctx, userIds, 'inbox:new', conversationId);
-  const audience = { ...EMPTY_AUDIENCE, userIds };
+  const audience = audienceOf(userIds);
   await callHooks(ctx, 'notified', { kind: 'conversation', id: conversationId, audience });
   return message;
 }

@@ -6,7 +6,7 @@ import { listGroupTree } from '#repositories/members/groups.js';
 import { listAdminIds } from '#repositories/members/memberships.js';
 import { createGroupFinder } from './groupNames.js';
 
-export const ROWS_PER_STATEMENT = 2000;
+const ROWS_PER_STATEMENT = 2000;
 
 export function* chunksOf(rows) {
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT)

@@ -1,8 +1,7 @@
 import { csvDownload } from '#core/csv.js';
 import { allItems } from '#core/paging.js';
 import { wordingForActor } from '#core/wording.js';
-import { followUpScope } from '#policies/items.js';
-import { loadArticle } from '#policies/news.js';
+import { loadFollowedArticle } from '#policies/news.js';
 import { audit } from '../shared/audit.js';
 import { listPeople, listRecords } from './followUp.js';
 import { getBreakdown, getReach } from './reach.js';
@@ -12,9 +11,8 @@ import { getBreakdown, getReach } from './reach.js';
 const ROWS_AT_ONCE = 5000;
 
 async function begin({ actor, transact }, id, subject) {
-  const article = await transact(async (ctx) => {
-    const loaded = await loadArticle(ctx, id);
-    followUpScope(ctx.actor, loaded);
+  const { article } = await transact(async (ctx) => {
+    const loaded = await loadFollowedArticle(ctx, id);
     await audit(ctx, 'article.exported', id, { subject });
     return loaded;
   });

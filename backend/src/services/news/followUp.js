@@ -1,8 +1,7 @@
-import { EMPTY_AUDIENCE } from '#domain/audiences.js';
+import { audienceOf } from '#domain/audiences.js';
 import { Refusal } from '#core/errors.js';
 import { readCursor, toPage } from '#core/paging.js';
-import { followUpScope } from '#policies/items.js';
-import { loadArticle, namingScope, withArticle } from '#policies/news.js';
+import { loadArticle, loadFollowedArticle, namingScope, withArticle } from '#policies/news.js';
 import { findItem } from '#repositories/items/items.js';
 import { listAcknowledgements, listReaderIds, listReaders } from '#repositories/news/readers.js';
 import { countAttempt } from '../shared/attempts.js';
@@ -22,8 +21,7 @@ export async function listPeople(ctx, id, { state, cursor, limit }) {
 }
 
 export async function listRecords(ctx, id, { cursor, limit }) {
-  const article = await loadArticle(ctx, id);
-  const scope = followUpScope(ctx.actor, article);
+  const { article, scope } = await loadFollowedArticle(ctx, id);
   const after = readCursor(cursor, 'number', 'id');
   const rows = await listAcknowledgements(ctx, id, { scope, after, limit: limit + 1 });
   return toPage(
@@ -36,8 +34,7 @@ export async function listRecords(ctx, id, { cursor, limit }) {
 
 /** Answers the same whoever is reminded, or nobody: a number would tell who in a small team has read. */
 export async function remind(ctx, id, { state }) {
-  const article = await loadArticle(ctx, id);
-  const scope = followUpScope(ctx.actor, article);
+  const { article, scope } = await loadFollowedArticle(ctx, id);
   if (!article.live) throw new Refusal('ARTICLE_NOT_PUBLISHED');
   if (state === 'pending' && !article.requiresAck) throw new Refusal('ACK_NOT_ASKED');
   const key = `remind-article:${id}:${article.ackRevision}:${state}:${ctx.actor.userId}`;
@@ -60,6 +57,6 @@ export const remindReaders = (runtime, job) =>
       limit: REMINDED_AT_ONCE,
     });
     const userIds = ids.filter((userId) => userId !== senderId);
-    if (userIds.length) await notify(ctx, { kind: 'article', id, audience: { ...EMPTY_AUDIENCE, userIds } });
+    if (userIds.length) await notify(ctx, { kind: 'article', id, audience: audienceOf(userIds) });
     if (ids.length === REMINDED_AT_ONCE) await ctx.enqueue('remind-readers', { ...job, after: ids.at(-1) });
   });

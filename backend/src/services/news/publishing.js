@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { addedTo } from '#domain/audiences.js';
 import { problem } from '#domain/validation.js';
 import { invalid, Refusal } from '#core/errors.js';
 import { refreshHighlights } from '#repositories/news/articles.js';
@@ -50,14 +51,4 @@ export async function followSave(ctx, before, after) {
   } else if (!before.live) {
     announceItemChange(ctx, after);
   }
-}
-
-function addedTo(before, after) {
-  const known = new Set([...before.groupIds, ...before.userIds]);
-  const added = (ids) => ids.filter((id) => !known.has(id));
-  return {
-    allOrg: after.allOrg && !before.allOrg,
-    groupIds: added(after.groupIds),
-    userIds: added(after.userIds),
-  };
 }

@@ -1,7 +1,6 @@
 import { aggregateCells, readCurve, SMALLEST_CELL, sumCells } from '#domain/news/cells.js';
 import { Refusal } from '#core/errors.js';
-import { followUpScope } from '#policies/items.js';
-import { loadArticle, trackingOf } from '#policies/news.js';
+import { loadFollowedArticle, trackingOf } from '#policies/news.js';
 import { coversEveryone, coversGroup } from '#policies/people.js';
 import * as breakdowns from '#repositories/news/breakdowns.js';
 import { countReach } from '#repositories/news/tallies.js';
@@ -11,8 +10,7 @@ const isPlace = (key) => key !== ADDED_LATER && key !== NO_LOCATION;
 const leastReadFirst = (a, b) => a.read / a.recipients - b.read / b.recipients || b.recipients - a.recipients;
 
 export async function getReach(ctx, id) {
-  const article = await loadArticle(ctx, id);
-  followUpScope(ctx.actor, article);
+  const { article } = await loadFollowedArticle(ctx, id);
   return countReach(ctx, article);
 }
 
@@ -51,8 +49,7 @@ const presentLanguages = ({ keys, ...counts }) => ({
 
 /** A manager who does not own the article gets the curve, and the locations within their own groups. */
 export async function getBreakdown(ctx, id) {
-  const article = await loadArticle(ctx, id);
-  const scope = followUpScope(ctx.actor, article);
+  const { article, scope } = await loadFollowedArticle(ctx, id);
   if (!article.publishedAt) throw new Refusal('ARTICLE_NOT_PUBLISHED');
   const tracking = trackingOf(ctx.actor, article);
   const named = tracking === 'named';

@@ -1,4 +1,4 @@
-import { EMPTY_AUDIENCE } from '#domain/audiences.js';
+import { audienceOf } from '#domain/audiences.js';
 import { topicOf } from '#domain/notifications.js';
 import { gatewayReaches, postToGateway } from '#adapters/pushGateway.js';
 import { wordingFor } from '#core/wording.js';
@@ -40,7 +40,7 @@ async function planChunk(ctx, { subject, audience, senderId, after, sessionIds }
 
 async function retryLater(ctx, { subject, attempt = 0 }, devices) {
   if (!devices.length || attempt === RETRY_SECONDS.length) return;
-  const audience = { ...EMPTY_AUDIENCE, userIds: devices.map((device) => device.userId) };
+  const audience = audienceOf(devices.map((device) => device.userId));
   const sessionIds = devices.map((device) => device.sessionId);
   const startAfter = new Date(Date.now() + RETRY_SECONDS[attempt] * 1000);
   await ctx.enqueue(PUSH_JOB, { subject, audience, sessionIds, attempt: attempt + 1 }, { startAfter });

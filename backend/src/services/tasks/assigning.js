@@ -1,3 +1,4 @@
+import { audienceOf } from '#domain/audiences.js';
 import { isPerLocation } from '#domain/tasks.js';
 import { settleAssignments } from '#repositories/tasks/locations.js';
 import * as placements from '#repositories/tasks/placements.js';
@@ -16,7 +17,7 @@ const SWEEPS = ['send', 'add', 'update'];
 export const PEOPLE_AT_ONCE = 2500;
 
 export const notifyPeople = (ctx, taskId, userIds) =>
-  notify(ctx, { kind: 'task', id: taskId, audience: { allOrg: false, groupIds: [], userIds } });
+  notify(ctx, { kind: 'task', id: taskId, audience: audienceOf(userIds) });
 
 async function deadlinesOf(ctx, { dueAt, dueLocal }) {
   if (!dueLocal) return { zones: [], dueAts: [], fallback: dueAt };
