@@ -13,9 +13,12 @@ const TRANSFER_TIMEOUT_MS = 10 * 60_000;
 // No path can lead a request, and its credentials, to another host.
 const http = axios.create({ allowAbsoluteUrls: false, validateStatus: null });
 
-/** A refused download arrives in the form that was asked for. */
-const readEnvelope = ({ data, config }) =>
-  config.responseType ? new Response(data).json().catch(() => null) : data;
+/** A refused download arrives in the form that was asked for. A phone's Response would read bytes as Latin-1. */
+function readEnvelope({ data, config: { responseType } }) {
+  if (!responseType) return data;
+  const body = responseType === 'arraybuffer' ? new TextDecoder().decode(data) : data;
+  return new Response(body).json().catch(() => null);
+}
 
 /** One request, without credentials. Resolves to the envelope's data, or to a download's body. */
 export async function send({ path, server = serverUrl(), headers, ...config }) {

@@ -22,7 +22,7 @@ const Scrim = (props) => (
 /** A sheet as high as its content, or a `tall` one whose content scrolls by itself. It is dragged by its handle. */
 export function SheetSurface({ tall, onClose, children }) {
   const insets = useSafeAreaInsets();
-  const padding = { paddingBottom: insets.bottom };
+  const padding = { paddingBottom: insets.bottom, paddingHorizontal: Math.max(insets.left, insets.right) };
   return (
     <KeyboardAvoidingView behavior="padding" style={FILL}>
       <GestureHandlerRootView style={FILL}>

@@ -8,6 +8,9 @@ import { newId } from './ids';
 const BARE_PAGE = `body, html, .m-signature-pad { width: 100%; height: 100%; margin: 0; border: 0; box-shadow: none }
   .m-signature-pad--body { inset: 0; border: 0 } .m-signature-pad--footer { display: none }`;
 
+// Sizing its canvas wipes the paper colour, which would leave dark ink on nothing: unreadable on a dark card.
+const KEEP_PAPER = `new ResizeObserver(() => signaturePad.isEmpty() && signaturePad.clear()).observe(canvas); true`;
+
 function fileOf(dataUrl, name) {
   const file = new File(Paths.cache, `${newId()}.png`);
   file.write(dataUrl.split(',')[1], { encoding: 'base64' });
@@ -17,12 +20,12 @@ function fileOf(dataUrl, name) {
 /** Fills its parent. Its ref has `clear()`, and `read(name)`, which resolves to a picked file. */
 export function SignaturePad({ ref, label, onDraw }) {
   const canvas = useRef(null);
-  const onRead = useRef(null);
+  const reading = useRef(null);
   useImperativeHandle(ref, () => ({
     clear: () => canvas.current.clearSignature(),
     read: (name) =>
-      new Promise((resolve) => {
-        onRead.current = resolve;
+      new Promise((resolve, reject) => {
+        reading.current = { resolve, reject };
         canvas.current.readSignature();
       }).then((dataUrl) => fileOf(dataUrl, name)),
   }));
@@ -30,11 +33,13 @@ export function SignaturePad({ ref, label, onDraw }) {
     <SignatureCanvas
       ref={canvas}
       onEnd={onDraw}
-      onOK={(dataUrl) => onRead.current(dataUrl)}
+      onOK={(dataUrl) => reading.current.resolve(dataUrl)}
+      // iOS may discard the page, and the strokes with it, while the app is in the background.
+      onEmpty={() => reading.current.reject(new Error('The signature pad is empty'))}
       penColor={colors.page}
       backgroundColor={colors.ink}
       webStyle={BARE_PAGE}
-      webviewProps={{ accessibilityLabel: label }}
+      webviewProps={{ accessibilityLabel: label, injectedJavaScript: KEEP_PAPER }}
     />
   );
 }

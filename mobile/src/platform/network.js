@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 let isConfigured = false;
 
@@ -13,11 +14,17 @@ export function watchReachability(serverUrl, onChange) {
     useNativeReachability: false,
   });
   isConfigured = true;
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+  const stopListening = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     const isReachable = isConnected !== false && (!serverUrl || isInternetReachable);
     // It is neither true nor false while a check is under way.
     if (typeof isReachable === 'boolean') onChange(isReachable);
   });
+  // iOS tells an app in the background of no change, so it could come back believing itself offline.
+  const appState = AppState.addEventListener('change', (state) => state === 'active' && NetInfo.refresh());
+  return () => {
+    stopListening();
+    appState.remove();
+  };
 }
 
 /** Checks now, instead of within the next minute. */

@@ -17,6 +17,7 @@ export const netInfo = {
 };
 
 export const secureStore = {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
   getItemAsync: async (key) => secrets.get(key) ?? null,
   setItemAsync: async (key, value) => void secrets.set(key, value),
   deleteItemAsync: async (key) => void secrets.delete(key),

@@ -25,6 +25,7 @@ jest.mock('expo-background-task', () => ({
   registerTaskAsync: async () => {},
   BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
 }));
+jest.mock('@/platform/presenting', () => ({ letModalsClose: async () => {}, useMayPresent: () => true }));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
+import { useDirection } from '@/i18n/direction';
 import { colors } from '@/theme/tokens';
 import { requireLabel } from '@/utils/requireLabel';
 import { Field, InputBox, splitFieldProps } from './Field';
@@ -20,6 +21,8 @@ export const TextField = formField(function TextField(props) {
     { value, onChange, onBlur, onFocus, inputRef, icon, trailing, round, kind, inputClassName, ...input },
   ] = splitFieldProps(props);
   const [focused, setFocused] = useState(false);
+  // Unlike a Text's, an input's alignment is not mirrored on a phone.
+  const textAlign = useDirection() === 'rtl' ? 'right' : undefined;
   requireLabel(field.label, 'TextField');
   return (
     <Field {...field}>
@@ -47,6 +50,7 @@ export const TextField = formField(function TextField(props) {
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent.DEFAULT}
           keyboardAppearance="dark"
+          textAlign={textAlign}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           className={clsx(
             'min-w-0 flex-1 py-3 font-regular text-[16px] text-ink web:outline-none web:rtl:text-right',

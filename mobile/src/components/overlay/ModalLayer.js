@@ -1,10 +1,12 @@
 import { Modal } from 'react-native';
+import { useMayPresent } from '@/platform/presenting';
 import { Direction } from '../Direction';
 
 /** A see-through layer over the whole window. It holds the focus, and closes on Escape or Android's back. */
 export function ModalLayer({ label, onClose, children }) {
   return (
     <Modal
+      visible={useMayPresent()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBackButton } from '@/platform/backButton';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Screen } from './Screen';
@@ -10,6 +11,7 @@ import { Screen } from './Screen';
 export function DetailScreen({ title, subtitle, leading, actions, onBack, scroll = true, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useBackButton(onBack, navigation.isFocused);
   const header = (
     <View className="min-h-16 flex-row items-center gap-2 px-2 py-1">
       <IconButton

@@ -1,12 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { letModalsClose } from '../presenting';
 
 // Each picker resolves to files of `{ uri, name, mime, sizeBytes }`, and to none if it is cancelled.
 
 export const hasCamera = true;
 
-function photosOf({ assets = [], errorCode }) {
+async function photosFrom(launch, options) {
+  await letModalsClose();
+  const { assets = [], errorCode } = await launch({ mediaType: 'photo', ...options });
   if (errorCode) throw Object.assign(new Error('The photo picker failed'), { code: errorCode });
   return assets.map(({ uri, fileName, type, fileSize }) => ({
     uri,
@@ -16,12 +19,12 @@ function photosOf({ assets = [], errorCode }) {
   }));
 }
 
-export const takePhoto = async () => photosOf(await launchCamera({ mediaType: 'photo' }));
+export const takePhoto = () => photosFrom(launchCamera, { presentationStyle: 'fullScreen' });
 
-export const pickPhotos = async (limit) =>
-  photosOf(await launchImageLibrary({ mediaType: 'photo', selectionLimit: limit }));
+export const pickPhotos = (limit) => photosFrom(launchImageLibrary, { selectionLimit: limit });
 
 export async function pickDocuments(limit) {
+  await letModalsClose();
   const { assets } = await getDocumentAsync({ multiple: limit > 1 });
   return (assets ?? []).map(({ uri, name, mimeType, size }) => ({
     uri,

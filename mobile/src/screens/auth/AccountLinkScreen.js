@@ -1,5 +1,7 @@
 import { useSelector } from 'react-redux';
 
+import { useBackButton } from '@/platform/backButton';
+
 import { InviteScreen } from './InviteScreen';
 import { MagicLinkScreen } from './MagicLinkScreen';
 import { OtherServerScreen } from './OtherServerScreen';
@@ -16,6 +18,7 @@ const SCREENS = {
 /** What a mailed link opens, whether or not someone is signed in. */
 export function AccountLinkScreen({ link, onClose }) {
   const serverUrl = useSelector((state) => state.session.serverUrl);
+  useBackButton(onClose);
   if (link.serverUrl !== serverUrl) {
     return <OtherServerScreen link={link} presentServerUrl={serverUrl} onClose={onClose} />;
   }

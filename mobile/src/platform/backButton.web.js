@@ -1,0 +1,2 @@
+/** A browser's back button follows its history. */
+export function useBackButton() {}
