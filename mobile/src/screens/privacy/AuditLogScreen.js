@@ -9,27 +9,39 @@ import { FilterChips } from '@/components/FilterChips';
 import { QueryList } from '@/components/query/QueryList';
 import { DetailScreen } from '@/components/screen/DetailScreen';
 import { Text } from '@/components/Text';
-import { formatDateTime, formatName } from '@/i18n/format';
+import { formatDateTime } from '@/i18n/format';
 import { personName } from '@/i18n/people';
 
 const AREAS = ['member', 'invite', 'group', 'link'];
 
+/** Each is a text of its own, so that a name in another script cannot reorder the line. */
+function Facts({ facts, variant }) {
+  return (
+    <View className="flex-row flex-wrap gap-x-3">
+      {facts.map((fact, index) => (
+        <Text key={index} variant={variant} className="shrink">
+          {fact}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 function Entry({ entry: { action, actor, targetName, details, createdAt } }) {
   const { t } = useTranslation('privacy');
   const facts = [
-    targetName && formatName(targetName),
+    targetName,
     details.role && t(`common:roles.${details.role}`),
     details.status && t(`admin:status.${details.status}`),
   ].filter(Boolean);
   return (
     <Card flush className="gap-1 p-3">
       <Text variant="strong">{t(`audit.actions.${action}`)}</Text>
-      {facts.length > 0 && <Text>{facts.join(' · ')}</Text>}
-      <Text variant="secondary">
-        {[actor ? formatName(personName(actor)) : t('audit.automatic'), formatDateTime(createdAt)].join(
-          ' · ',
-        )}
-      </Text>
+      {facts.length > 0 && <Facts facts={facts} />}
+      <Facts
+        variant="secondary"
+        facts={[actor ? personName(actor) : t('audit.automatic'), formatDateTime(createdAt)]}
+      />
     </Card>
   );
 }

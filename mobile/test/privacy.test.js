@@ -1,0 +1,62 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { PASSWORD } from '#testing/world.js';
+
+import { setLanguage } from '@/i18n';
+import { formatDateTime } from '@/i18n/format';
+
+import { fill, press, renderApp, world } from './support/app';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+let org;
+beforeEach(async () => {
+  org = await world.addOrganization();
+});
+afterEach(() => setLanguage('en'));
+
+const signIn = ({ email }, headers) =>
+  world.stranger.post('/auth/sign-in', { email, password: PASSWORD }, headers);
+
+test('a member exports their data, ends another sign-in, and deletes their account', async () => {
+  const mia = await org.addPerson('Mia Member');
+  const tablet = world.actAs(await signIn(mia, { 'user-agent': 'okhttp/4' }));
+  await renderApp(mia, 'Privacy');
+
+  await press(/^Export my data/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const archive = new File(shareAsync.mock.calls[0][0]);
+  expect(archive.name).toBe('crewline-my-data.zip');
+  expect(Buffer.from(archive.bytesSync()).toString()).toContain(mia.email);
+
+  await screen.findByText('Android');
+  await press('Sign out');
+  await waitFor(() => expect(tablet.get('/me')).rejects.toMatchObject({ status: 401 }));
+
+  await press('Delete my account');
+  await fill('Current password', 'not my password');
+  await press('Delete for good');
+  await screen.findByText('That is not your current password.');
+  await fill('Current password', PASSWORD);
+  await press('Delete for good');
+  await screen.findByText('Your account has been deleted.');
+  await expect(signIn(mia)).rejects.toMatchObject({ status: 401 });
+});
+
+test('an admin narrows the audit log to one area', async () => {
+  await org.addGroup('Store 12');
+  await renderApp(org.admin, 'AuditLog');
+  await screen.findByText('Organization created');
+  await press('Groups', 'tab');
+  await waitFor(() => expect(screen.queryByText('Organization created')).toBeNull());
+  await screen.findByText('Store 12');
+});
+
+test("in Arabic, an entry's date stands apart from a name in Latin letters", async () => {
+  await org.admin.patch('/me', { language: 'ar' });
+  const [{ createdAt }] = (await org.admin.get('/audit')).items;
+  await renderApp(org.admin, 'AuditLog');
+  await screen.findByText('سجل التدقيق');
+  await screen.findByText(formatDateTime(createdAt));
+});
