@@ -22,7 +22,10 @@ test('acceptance 12: with notifications denied, a new task shows a badge, and th
 
   await press(page, 'Settings');
   await see(page, /^This browser blocks notifications/);
-  await page.getByRole('switch', { name: 'Polls' }).waitFor();
+  const saved = page.waitForResponse((reply) => reply.request().method() === 'PATCH');
+  await page.getByText('Polls').click();
+  await saved;
+  assert.equal((await mia.get('/notification-preferences')).polls, false);
   await assertAccessible(page);
   await screenshot(page, 'notifications-settings');
   await press(page, 'Back');

@@ -40,6 +40,7 @@ export async function openDevice(
     viewport: VIEWPORTS[size],
     locale: language ?? 'en-GB',
     timezoneId: 'Europe/Berlin',
+    reducedMotion: 'reduce',
     // It would download every file of the app for each page. A test of offline starts passes 'allow'.
     serviceWorkers: 'block',
     // Headless Chromium denies them otherwise, and every screen would carry the banner about that.

@@ -58,7 +58,7 @@ async function emptyCast(stops) {
 
 async function picture(stops, { width, language = 'en', state = 'full', scale = 1 }, save) {
   const viewport = { width, height: Number(asked.height ?? (width < 900 ? 844 : 800)) };
-  const device = { viewport, language, deviceScaleFactor: scale, reducedMotion: 'reduce' };
+  const device = { viewport, language, deviceScaleFactor: scale };
   await tour({
     ...(state === 'empty' ? await emptyCast(stops) : { stops, people: demo.people }),
     language,

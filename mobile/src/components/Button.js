@@ -25,14 +25,14 @@ export function Button({
   ...props
 }) {
   requireLabel(label, 'Button');
-  const { tone, box } = VARIANTS[variant];
+  const { tone, box } = VARIANTS[props.disabled && variant === 'primary' ? 'secondary' : variant];
   return (
     <Touchable
       label={label}
       aria-busy={busy}
       onPress={(event) => !busy && onPress?.(event)}
       className={clsx(
-        'flex-row items-center justify-center gap-2 rounded-button border py-2',
+        'flex-row items-center justify-center gap-2 rounded-button border py-2 web:!outline-offset-2',
         SIZES[size],
         box,
         className,

@@ -19,7 +19,7 @@ export function Chip({ label, icon, tone = 'accent', onPress, onRemove, ...props
       {onRemove && <Icon icon={X} tone={tone} size={15} />}
     </View>
   );
-  const target = 'min-h-touch max-w-full justify-center';
+  const target = 'min-h-touch max-w-full justify-center rounded-full';
   if (!onPress && !onRemove) return <View className={target}>{face}</View>;
   return (
     <Touchable

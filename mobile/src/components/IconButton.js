@@ -16,19 +16,20 @@ export function IconButton({
   ...props
 }) {
   requireLabel(label, 'IconButton');
+  const isLit = primary && !props.disabled;
   return (
     <Touchable
       label={label}
       className={clsx(
         'h-touch w-touch items-center justify-center rounded-full',
-        primary && 'bg-accent',
+        primary && ['web:!outline-offset-2', isLit ? 'bg-accent' : 'bg-line'],
         className,
       )}
       {...props}
     >
       <Icon
         icon={icon}
-        tone={primary ? 'onAccent' : tone}
+        tone={isLit ? 'onAccent' : tone}
         size={22}
         directional={directional}
         filled={filled}

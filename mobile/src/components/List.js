@@ -18,6 +18,8 @@ export function List({ dense, ...props }) {
       ItemSeparatorComponent={dense ? SmallGap : Gap}
       contentContainerStyle={PADDING}
       keyboardShouldPersistTaps="handled"
+      // A list with nothing to press must scroll by keyboard too.
+      tabIndex={0}
       // Anchored, a new first row would arrive above the visible part.
       maintainVisibleContentPosition={NOT_ANCHORED}
       {...props}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasKeyboard } from '@/platform/keyboard';
 import { matchesSearch } from '@/utils/matchesSearch';
 import { EmptyState } from './EmptyState';
 import { SearchField } from './fields/SearchField';
@@ -25,16 +26,18 @@ export function OptionSheet({ title, subtitle, options, optionFor, value, onChan
   const typed = optionFor?.(query.trim());
   if (typed && !found.some((option) => option.value === typed.value)) found.push(typed);
 
+  function choose(option) {
+    onClose();
+    onChange(option.value);
+  }
+
   const row = (option) => (
     <OptionRow
       key={searchable ? undefined : keyOf(option)}
       label={option.label}
       description={option.description}
       selected={option.value === value}
-      onPress={() => {
-        onClose();
-        onChange(option.value);
-      }}
+      onPress={() => choose(option)}
     />
   );
 
@@ -42,7 +45,13 @@ export function OptionSheet({ title, subtitle, options, optionFor, value, onChan
     <Sheet visible tall={searchable} title={title} subtitle={subtitle} onClose={onClose}>
       {searchable ? (
         <>
-          <SearchField value={query} onChange={setQuery} className="px-4 pb-2" />
+          <SearchField
+            value={query}
+            onChange={setQuery}
+            autoFocus={hasKeyboard()}
+            onSubmitEditing={() => query.trim() && found[0] && choose(found[0])}
+            className="px-4 pb-2"
+          />
           <List
             dense
             data={found}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
@@ -14,16 +15,27 @@ export function SettingsRow({
   value,
   icon,
   destructive,
+  selected,
   chevron = true,
   trailing,
   ...props
 }) {
   const Row = props.onPress ? Touchable : View;
   return (
-    <Row className="min-h-14 flex-row items-center gap-3 px-4 py-3" {...props}>
+    <Row
+      aria-current={selected || undefined}
+      className={clsx(
+        'min-h-14 flex-row items-center gap-3 px-4 py-3',
+        selected && 'bg-accent-row',
+        props.onPress && 'web:focus-visible:rounded-card',
+      )}
+      {...props}
+    >
       {icon && <Icon icon={icon} tone={destructive ? 'danger' : 'accent'} />}
       <View className="flex-1">
-        <Text tone={destructive ? 'danger' : 'ink'}>{label}</Text>
+        <Text tone={destructive ? 'danger' : 'ink'} weight={selected ? 'semibold' : undefined}>
+          {label}
+        </Text>
         {description ? <Text variant="secondary">{description}</Text> : null}
       </View>
       {value ? (

@@ -11,6 +11,9 @@ import { signedInScreens } from '@/stack/linking';
 import SignedInStack from '@/stack/SignedInStack';
 import { navigationTheme } from '@/theme';
 
+// The tab's name and no more: a shared browser keeps titles in its history.
+const documentTitle = { formatter: (options) => [options?.title, 'Crewline'].filter(Boolean).join(' · ') };
+
 const linking = {
   prefixes: ['crewline://'],
   config: { screens: signedInScreens },
@@ -30,7 +33,7 @@ export function Navigation() {
   const membership = useMembership();
   // The key leaves nothing of one organization, or one person, on screen for the next.
   const key = `${user?.id}/${membership?.orgId}`;
-  const shared = { theme: navigationTheme, direction: useDirection(), documentTitle: { enabled: false } };
+  const shared = { theme: navigationTheme, direction: useDirection(), documentTitle };
 
   // Without linking, the address of an item waits here until someone has signed in.
   if (!membership) {

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountBadge } from '@/components/CountBadge';
@@ -6,7 +7,10 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useMembership } from '@/hooks/useSession';
+import { appMark } from '@/theme/appMark';
 import { pageOf, routeNamed, TABS } from './registry';
+
+const MARK = { width: 56, height: 56, alignSelf: 'center', marginBottom: 4 };
 
 function TabButton({ tab, selected, rail, onPress }) {
   const { t } = useTranslation();
@@ -19,7 +23,10 @@ function TabButton({ tab, selected, rail, onPress }) {
       aria-selected={selected}
       label={count ? t('waiting', { name, number: count }) : name}
       onPress={onPress}
-      className={clsx('flex-col-reverse items-center justify-end gap-0.5 py-2', !rail && 'flex-1')}
+      className={clsx(
+        'flex-col-reverse items-center justify-end gap-0.5 rounded-input py-2',
+        !rail && 'flex-1',
+      )}
     >
       {/* First in reading order, so that the visible name and count match the spoken label. */}
       <Text variant="caption" weight="semibold" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
@@ -54,12 +61,13 @@ export function TabBar({ state, navigation, insets, rail }) {
   return (
     <View
       role="tablist"
-      style={rail ? { paddingTop: insets.top + 12 } : { paddingBottom: insets.bottom }}
+      style={rail ? { paddingTop: insets.top + 4 } : { paddingBottom: insets.bottom }}
       className={clsx(
         'border-line bg-bar',
         rail ? 'w-24 gap-2 border-e' : 'flex-row rounded-t-bar px-1 pt-1',
       )}
     >
+      {rail && <Image source={appMark} accessibilityLabel="" style={MARK} />}
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}

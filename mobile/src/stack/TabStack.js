@@ -7,6 +7,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { EmptyState } from '@/components/EmptyState';
 import { OpenItemContext } from '@/context/OpenItemContext';
 import { useWide } from '@/hooks/useWide';
+import { takeFocus, useFocusReturn } from '@/platform/keyboard';
 import { layout } from '@/theme/tokens';
 import { pageOf, routeNamed, TABS } from './registry';
 import { stackRouter } from './routers';
@@ -20,23 +21,27 @@ const SHEET_OPTIONS = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+// A feed is read as it is, so at a desk it keeps the whole page.
+const useListBeside = (root) => useWide() && root !== 'Timeline';
+
 /** At a desk, draws the stack's first screen in a pane beside the stack. */
 function Panes({ state, descriptors, children }) {
-  const wide = useWide();
+  const [root, opened] = state.routes;
+  const isBeside = useListBeside(root.name);
   const focused = useIsFocused();
-  const list = descriptors[state.routes[0].key];
+  const list = descriptors[root.key];
   const page = routeNamed(pageOf(state).name);
   return (
     // On the web the other tabs lie beneath this one, where the keyboard would still reach them.
-    <View className={clsx('flex-1 flex-row', !focused && 'web:invisible')}>
-      {wide && (
+    <View role="main" className={clsx('flex-1 flex-row', !focused && 'web:invisible')}>
+      {isBeside && (
         <View
           style={{ width: layout.listPane }}
           className={clsx('border-e border-line', (page.composer || page.wide) && 'hidden')}
         >
           <NavigationContext value={list.navigation}>
             <NavigationRouteContext value={list.route}>
-              <OpenItemContext value={state.routes[1]?.params?.id}>
+              <OpenItemContext value={opened?.params?.id ?? opened?.name}>
                 <RouteScreen />
               </OpenItemContext>
             </NavigationRouteContext>
@@ -48,17 +53,34 @@ function Panes({ state, descriptors, children }) {
   );
 }
 
+/** Takes the keyboard's focus, and gives it back on closing. */
+function OpenedPage({ children }) {
+  useFocusReturn();
+  return (
+    <View ref={takeFocus} tabIndex={-1} className="flex-1 web:outline-none">
+      {children}
+    </View>
+  );
+}
+
 function StackScreen({ route }) {
   const { t } = useTranslation();
   const wide = useWide();
   const insets = useSafeAreaInsets();
-  const { composer, hideTabs } = routeNamed(route.name);
+  const { composer, hideTabs, sheet } = routeNamed(route.name);
   const tab = TABS.find(({ root }) => root === route.name);
-  if (wide && tab) return <EmptyState icon={tab.icon} tone="muted" message={t('chooseItem')} />;
+  const isBeside = useListBeside(route.name);
+  if (isBeside && tab) return <EmptyState icon={tab.icon} tone="muted" message={t('chooseItem')} />;
   // Where the tab bar shows, it is what keeps clear of the home bar.
   return (
     <SafeAreaInsetsContext value={wide || composer || hideTabs ? insets : { ...insets, bottom: 0 }}>
-      <RouteScreen />
+      {tab || sheet ? (
+        <RouteScreen />
+      ) : (
+        <OpenedPage>
+          <RouteScreen />
+        </OpenedPage>
+      )}
     </SafeAreaInsetsContext>
   );
 }

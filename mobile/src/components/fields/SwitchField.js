@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -19,10 +19,16 @@ export const SwitchField = formField(function SwitchField({
     <Field error={error} className={className}>
       <View className="min-h-touch flex-row items-center gap-3">
         {icon && <Icon icon={icon} tone="accent" />}
-        <View className="flex-1">
+        {/* As on a checkbox, the words can be tapped too. Keyboards and screen readers use the switch. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => disabled || onChange(!value)}
+          className="min-h-touch flex-1 justify-center web:outline-none"
+        >
           <Text>{label}</Text>
           {hint ? <Text variant="secondary">{hint}</Text> : null}
-        </View>
+        </Pressable>
         <Switch
           aria-label={label}
           hitSlop={12}

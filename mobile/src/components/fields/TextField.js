@@ -1,7 +1,9 @@
 import { clsx } from 'clsx';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { TextInput } from 'react-native';
 import { useDirection } from '@/i18n/direction';
+import { SubmitContext } from '@/context/SubmitContext';
+import { hasKeyboard } from '@/platform/keyboard';
 import { colors } from '@/theme/tokens';
 import { requireLabel } from '@/utils/requireLabel';
 import { Field, InputBox, splitFieldProps } from './Field';
@@ -23,6 +25,8 @@ export const TextField = formField(function TextField(props) {
   const [focused, setFocused] = useState(false);
   // Unlike a Text's, an input's alignment is not mirrored on a phone.
   const textAlign = useDirection() === 'rtl' ? 'right' : undefined;
+  const submit = useContext(SubmitContext);
+  const onEnter = hasKeyboard() && !input.multiline && { onSubmitEditing: submit, blurOnSubmit: false };
   requireLabel(field.label, 'TextField');
   return (
     <Field {...field}>
@@ -57,6 +61,7 @@ export const TextField = formField(function TextField(props) {
             inputClassName ?? (input.multiline && 'min-h-28 web:[field-sizing:content]'),
           )}
           {...KEYPADS[kind]}
+          {...onEnter}
           {...input}
         />
       </InputBox>

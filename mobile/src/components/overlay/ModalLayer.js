@@ -1,9 +1,12 @@
 import { Modal } from 'react-native';
 import { useMayPresent } from '@/platform/presenting';
+import { SubmitContext } from '@/context/SubmitContext';
+import { useFocusReturn } from '@/platform/keyboard';
 import { Direction } from '../Direction';
 
 /** A see-through layer over the whole window. It holds the focus, and closes on Escape or Android's back. */
 export function ModalLayer({ label, onClose, children }) {
+  useFocusReturn();
   return (
     <Modal
       visible={useMayPresent()}
@@ -14,7 +17,9 @@ export function ModalLayer({ label, onClose, children }) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <Direction>{children}</Direction>
+      <SubmitContext value={undefined}>
+        <Direction>{children}</Direction>
+      </SubmitContext>
     </Modal>
   );
 }

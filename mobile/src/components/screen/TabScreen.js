@@ -31,16 +31,16 @@ function TabHeader({ title }) {
         <Touchable
           label={t('switchOrganization', { name: orgName })}
           onPress={() => navigation.navigate('OrgSwitcher')}
-          className="min-h-touch max-w-full justify-center"
+          className="min-h-touch max-w-full justify-center rounded-full"
         >
           <View className="min-h-9 flex-row items-center gap-1.5 rounded-full border border-line bg-card px-3">
             <Text variant="secondary" tone="ink" weight="semibold" numberOfLines={1} className="shrink">
               {orgName}
             </Text>
-            <CountBadge count={unreadElsewhere} />
             <Icon icon={ChevronDown} size={15} />
           </View>
         </Touchable>
+        <CountBadge count={unreadElsewhere} className="pointer-events-none absolute -top-0.5 end-0" />
       </View>
       <IconButton icon={Bell} label={t('myWork')} onPress={() => navigation.navigate('MyWork')} />
     </View>

@@ -1,4 +1,4 @@
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import { isManager } from '#domain/roles.js';
 
 export default [
@@ -37,7 +37,7 @@ export default [
     tab: 'More',
     path: 'moderation',
     allow: isManager,
-    menu: { section: 'admin', label: 'timeline:moderation.title', icon: ShieldCheck, order: 40 },
+    menu: { section: 'admin', label: 'timeline:moderation.title', icon: MessageSquareWarning, order: 40 },
     load: () => import('@/screens/timeline/ModerationScreen'),
   },
 ];

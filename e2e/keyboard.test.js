@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict';
+import { newAddress } from '#testing/world.js';
+import { see, test, useApp } from './support/index.js';
+import { pressKeyOn, seeFocusOn, tabTo } from './support/keyboard.js';
+
+const { server, open } = await useApp();
+
+test('with the keyboard alone, a member signs in, finishes a task and answers a message', async () => {
+  const org = await server.addOrganization();
+  const mia = await org.addPerson('Mia Member');
+  const checklist = [{ text: 'Read the thermometer', required: true }];
+  await org.admin.post('/tasks', { title: 'Check the fridge', checklist, audience: { userIds: [mia.id] } });
+  const { id } = await org.admin.post('/conversations', { memberIds: [mia.id] });
+  const page = await open(null, { size: 'desk' });
+  const { keyboard } = page;
+
+  await tabTo(page, 'textbox', 'E-mail address');
+  await keyboard.type(mia.email);
+  await keyboard.press('Tab');
+  await keyboard.type(`${mia.password}\n`);
+  await pressKeyOn(page, 'Space', 'tab', /^Tasks/);
+  await pressKeyOn(page, 'Enter', 'button', /Check the fridge/);
+  await see(page, 'Read the thermometer');
+  assert.equal(await tabTo(page, 'button', 'Back'), 1, 'The focus starts in the page that was opened');
+  await keyboard.press('Enter');
+  await seeFocusOn(page, 'button', /Check the fridge/);
+  await keyboard.press('Enter');
+  await pressKeyOn(page, 'Space', 'checkbox', /Read the thermometer/);
+  await pressKeyOn(page, 'Enter', 'button', 'Mark done');
+  await page.getByRole('tab', { name: 'Tasks', exact: true }).waitFor();
+  assert.equal((await mia.get('/tasks?state=done')).items.length, 1);
+
+  await pressKeyOn(page, 'Enter', 'tab', /^Chat/);
+  await pressKeyOn(page, 'Enter', 'button', /Ada Admin/);
+  await seeFocusOn(page, 'textbox', 'Message');
+  await keyboard.type('It is at 4 degrees\n');
+  await page.getByRole('img', { name: 'Sent' }).waitFor();
+  await org.admin.post(`/conversations/${id}/read`);
+  await page.getByRole('img', { name: 'Read' }).waitFor();
+  assert.equal(await page.title(), 'Chat · Crewline');
+});
+
+test('Enter submits a form, Escape closes a sheet or a question, and the focus returns', async () => {
+  const org = await server.addOrganization();
+  const store = await org.addGroup('Store 12');
+  const email = newAddress('Noor');
+  const page = await open(org.admin, { path: '/more', size: 'desk' });
+  const { keyboard } = page;
+
+  await pressKeyOn(page, 'Enter', 'button', 'Members');
+  await pressKeyOn(page, 'Enter', 'button', 'Invite');
+  await seeFocusOn(page, 'textbox', 'E-mail address');
+  await keyboard.type('noor@\n');
+  await see(page, 'Enter an e-mail address, such as name@example.com.');
+  await pressKeyOn(page, 'Space', 'radio', 'Manager');
+
+  await pressKeyOn(page, 'Enter', 'button', /^Groups:/);
+  await pressKeyOn(page, 'Enter', 'textbox', 'Search groups');
+  await pressKeyOn(page, 'Space', 'checkbox', 'Store 12');
+  await keyboard.press('Escape');
+  await seeFocusOn(page, 'button', /^Groups:/);
+
+  await pressKeyOn(page, 'Enter', 'button', /^Language of the invite/);
+  await seeFocusOn(page, 'textbox', 'Search');
+  await keyboard.type('polish\n');
+  await seeFocusOn(page, 'button', 'Language of the invite: Polish');
+
+  await pressKeyOn(page, 'Enter', 'button', 'Back');
+  await seeFocusOn(page, 'button', 'Keep editing');
+  await keyboard.press('Escape');
+  await seeFocusOn(page, 'button', 'Back');
+
+  await tabTo(page, 'textbox', 'E-mail address');
+  await keyboard.press('ControlOrMeta+a');
+  await keyboard.type(`${email}\n`);
+  await see(page, `Invite sent to ${email}`);
+  await seeFocusOn(page, 'button', 'Invite');
+  const [{ role, groupIds }] = (await org.admin.get('/members?status=invited')).items;
+  assert.deepEqual([role, groupIds], ['manager', [store.id]]);
+});
