@@ -89,3 +89,19 @@ test('one person accepts an invitation as a new account and another as an existi
   await press(page, /^Corner Shop/);
   await seeOrganization(page, 'Corner Shop');
 });
+
+test('an invitation opens in its own language, and the account keeps the one chosen there', async () => {
+  const org = await server.addOrganization('Nordmarkt');
+  const email = newAddress('Layla');
+  await org.admin.post('/invites', { email, role: 'member', language: 'de' });
+  const page = await open(null, { path: (await server.nextMail(email)).link });
+  await press(page, 'Sprache: Deutsch');
+  await press(page, 'العربية', 'radio');
+  await page.getByRole('button', { name: 'اللغة: العربية' }).waitFor();
+  await page.getByRole('textbox').first().fill('ليلى حداد');
+  await page.getByRole('textbox').last().fill(PASSWORD);
+  await page.keyboard.press('Enter');
+  await see(page, 'المزيد');
+  const { user } = await server.stranger.post('/auth/sign-in', { email, password: PASSWORD });
+  assert.equal(user.language, 'ar');
+});

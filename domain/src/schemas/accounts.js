@@ -33,7 +33,11 @@ export const resetPasswordSchema = linkSchema.shape({ password: newPassword() })
 export const refreshSchema = yup.object({ refreshToken: text(200) });
 
 /** Someone without an account must also meet newAccountSchema. */
-export const acceptInviteSchema = linkSchema.shape({ displayName: name(), password: typedPassword() });
+export const acceptInviteSchema = linkSchema.shape({
+  displayName: name(),
+  password: typedPassword(),
+  language: languageTag(),
+});
 
 export const deletionSchema = yup.object({ password: typedPassword() });
 

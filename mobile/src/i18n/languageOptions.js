@@ -24,11 +24,20 @@ const optionOf = (tag) => ({
   description: OWN_NAMES[tag] ? `${OWN_NAMES[tag]} · ${tag}` : tag,
 });
 
+/** The interface's languages, each under its own name. */
+export const ownLanguageOptions = () =>
+  INTERFACE_LANGUAGES.map((tag) => ({
+    value: tag,
+    label: OWN_NAMES[tag],
+    description:
+      languageName(tag).toLowerCase() === OWN_NAMES[tag].toLowerCase() ? undefined : languageName(tag),
+  }));
+
 /** The interface's languages, then other widely used ones by name. */
-export function languageOptions() {
+export function languageOptions(first = INTERFACE_LANGUAGES.map(optionOf)) {
   const { compare } = new Intl.Collator(formatLocale());
   const others = OTHER_LANGUAGES.map(optionOf).sort((a, b) => compare(a.label, b.label));
-  return [...INTERFACE_LANGUAGES.map(optionOf), ...others];
+  return [...first, ...others];
 }
 
 /** Any other language is chosen by typing its tag. */

@@ -4,21 +4,24 @@ import { refreshEverything } from '@/api/cache/refresh';
 import { useMembership, useMemberships, useUser } from '@/hooks/useSession';
 import { deviceLanguages, setLanguage } from '@/i18n';
 import { reportError } from '@/platform/crashReports';
+import { useSignal } from '@/utils/signal';
+import { visitorLanguage } from '@/utils/visitorLanguage';
 
-/** Follows the person's language, else the organization's; before sign-in, the device's. True once loaded. */
+/** Follows the person's language, else the organization's; before sign-in, the visitor's. True once loaded. */
 export function useInterfaceLanguage() {
   const user = useUser();
   const [anyMembership] = useMemberships();
   const organizationLanguage = (useMembership() ?? anyMembership)?.defaultLanguage;
   const ownLanguage = user?.language;
+  const chosenLanguage = useSignal(visitorLanguage);
   const [isLoaded, setLoaded] = useState(false);
 
   useEffect(() => {
     const preferences = [ownLanguage, organizationLanguage].filter(Boolean);
-    setLanguage(...(preferences.length ? preferences : deviceLanguages()))
+    setLanguage(...(preferences.length ? preferences : [chosenLanguage, ...deviceLanguages()]))
       .catch(reportError)
       .then(() => setLoaded(true));
-  }, [ownLanguage, organizationLanguage]);
+  }, [ownLanguage, organizationLanguage, chosenLanguage]);
 
   // The server picks each item's translation by the reader's language.
   const previous = useRef(user);

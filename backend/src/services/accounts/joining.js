@@ -52,7 +52,7 @@ async function existingAccount(caller, { email }, { password }, device) {
 async function newAccount({ email, language }, input) {
   const { displayName, password } = validate(newAccountSchema, input);
   const passwordHash = await hashPassword(password);
-  return (ctx) => createUser(ctx, { email, language, displayName, passwordHash });
+  return (ctx) => createUser(ctx, { email, language: input.language ?? language, displayName, passwordHash });
 }
 
 export async function acceptInvite(caller, input, device) {

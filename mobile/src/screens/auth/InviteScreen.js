@@ -1,5 +1,5 @@
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { acceptInviteSchema, newAccountSchema } from '#domain/schemas/accounts.js';
 
@@ -10,6 +10,7 @@ import { Button } from '@/components/Button';
 import { QueryFallback } from '@/components/query/QueryFallback';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
+import { visitorLanguage } from '@/utils/visitorLanguage';
 
 import { AccountPasswordField, NameField } from './components/accountFields';
 import { LinkPage } from './components/LinkPage';
@@ -38,11 +39,13 @@ function ForgotPassword({ email }) {
 
 function Invitation({ invite, link, onClose }) {
   const { t } = useTranslation('auth');
-  const { orgName, role, email, displayName, hasAccount } = invite;
+  const { orgName, role, email, displayName, language, hasAccount } = invite;
+  // The page speaks as the mail did. A new account keeps that language, or the one that is chosen here.
+  useEffect(() => visitorLanguage.set(language), [language]);
   const form = useAccountForm({
     schema: hasAccount ? acceptInviteSchema : newAccountSchema,
     defaultValues: { token: link.token, displayName: displayName ?? undefined },
-    send: (details) => acceptInvite(details).then(onClose),
+    send: (details) => acceptInvite({ ...details, language: visitorLanguage.get() }).then(onClose),
   });
 
   return (

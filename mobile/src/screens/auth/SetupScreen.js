@@ -46,6 +46,7 @@ export function SetupScreen({ link, onClose }) {
         name="organization.name"
         icon={Building2}
         label={t('setup.organization')}
+        onSubmitEditing={form.submit}
       />
       <SelectField control={control} name="organization.sector" options={sectors} label={t('setup.sector')} />
       <LanguageField control={control} name="organization.defaultLanguage" label={t('setup.language')} />

@@ -6,7 +6,7 @@ import { OptionSheet } from '@/components/OptionSheet';
 import { SettingsRow } from '@/components/SettingsRow';
 import { useMembership, useUser } from '@/hooks/useSession';
 import { languageName } from '@/i18n/format';
-import { languageOptionFor, languageOptions } from '@/i18n/languageOptions';
+import { languageOptionFor, languageOptions, ownLanguageOptions } from '@/i18n/languageOptions';
 
 export function LanguageRow() {
   const { t } = useTranslation('more');
@@ -31,7 +31,7 @@ export function LanguageRow() {
         <OptionSheet
           title={t('language.title')}
           subtitle={t('language.hint')}
-          options={[followOrganization, ...languageOptions()]}
+          options={[followOrganization, ...languageOptions(ownLanguageOptions())]}
           optionFor={languageOptionFor}
           value={language}
           onChange={(tag) => change.mutate({ language: tag })}
