@@ -80,6 +80,47 @@ test('at a desk, an admin makes a group, moves it, puts a member in it and deact
   assert.equal((await org.admin.get(`/members/${mia.id}`)).status, 'deactivated');
 });
 
+test('a new admin follows the first steps, and adds several groups and people without starting over', async () => {
+  const org = await server.addOrganization();
+  const page = await open(org.admin);
+  await press(page, 'Add your locations and teams');
+  await fill(page, 'Name', 'North');
+  await press(page, 'Region', 'radio');
+  await press(page, 'Create and add another');
+  await see(page, 'Created: North');
+  await fill(page, 'Name', 'South');
+  await press(page, 'Create group');
+  await see(page, 'Created: South');
+  const { items: groups } = await org.admin.get('/groups');
+  assert.deepEqual(
+    groups.map(({ kind }) => kind),
+    ['region', 'region'],
+  );
+  await page.getByRole('button', { name: 'Add your locations and teams Done' }).waitFor();
+
+  await press(page, 'Invite your people');
+  await fill(page, 'E-mail address', 'pat@example.test');
+  await press(page, 'Partner', 'radio');
+  await see(page, 'There is no partner group yet.');
+  await press(page, 'New group');
+  await fill(page, 'Name', 'Cleaners');
+  await press(page, 'Create group');
+  await pressRow(page, 'Groups:');
+  await press(page, 'Cleaners', 'checkbox');
+  await press(page, 'Done');
+  await press(page, 'Send invite');
+  await see(page, 'Invite sent to pat@example.test');
+
+  const mia = await org.addPerson('Mia Member');
+  await page.goto(`/admin/groups/${groups[0].id}`);
+  await press(page, 'Add or remove people');
+  await press(page, 'Mia Member', 'checkbox');
+  await check(page, 'group-people');
+  await press(page, 'Done');
+  await see(page, '1 person');
+  assert.deepEqual((await org.admin.get(`/members/${mia.id}`)).groupIds, [groups[0].id]);
+});
+
 test("addresses survive a reload, and the browser's back button asks before typed text is lost", async () => {
   const { admin } = await server.addOrganization();
   const page = await open(admin, { path: '/more' });
@@ -115,7 +156,7 @@ test('choosing Arabic mirrors the app at once, and a profile takes a photo', asy
   assert.ok((await railPosition()) < 100);
   await pressRow(page, 'Language');
   await fill(page, 'Search', 'العربية');
-  await press(page, 'Arabic', 'radio');
+  await press(page, 'العربية', 'radio');
   await see(page, 'الإعدادات');
   assert.ok((await railPosition()) > 1100);
   assert.deepEqual(await page.evaluate(() => [document.documentElement.lang, document.dir]), ['ar', 'rtl']);

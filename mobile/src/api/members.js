@@ -19,6 +19,10 @@ export const usePeopleById = (userIds) =>
 export const useMembers = (filters) =>
   useOrgList({ ...DIRECTORY, path: '/members', params: { ...filters, ...PAGE } });
 
+/** Whether this admin is the only one who is in the organization or invited to it. */
+export const useIsAlone = () =>
+  useOrgList({ kind: 'member', path: '/members', params: { limit: 2 }, persist: false }).items.length === 1;
+
 export const useMember = (id) => useOrgQuery({ kind: 'member', id, path: `/members/${id}`, persist: false });
 
 export const useChangeMember = (id) =>
@@ -26,6 +30,24 @@ export const useChangeMember = (id) =>
     request: (api, changes) => api.patch(`/members/${id}`, changes),
     onSuccess: (member, _changes, cache) => cache.update('member', (_data, key) => key.id === id && member),
     // The member may be the admin who is making the change.
+    refresh: ['member', 'group', 'membership'],
+  });
+
+const withChange = (list, { userId, ...change }) => ({
+  ...list,
+  pages: list.pages.map((page) => ({
+    ...page,
+    items: page.items.map((member) => (member.userId === userId ? { ...member, ...change } : member)),
+  })),
+});
+
+/** Takes `{ userId, groupIds }`, and shows it in the lists at once. */
+export const useChangeGroupsOf = () =>
+  useOrgMutation({
+    scope: { id: 'member groups' },
+    request: (api, { userId, groupIds }) => api.patch(`/members/${userId}`, { groupIds }),
+    optimistic: (cache, change) =>
+      cache.update('member', (list, { path }) => path === '/members' && withChange(list, change)),
     refresh: ['member', 'group', 'membership'],
   });
 

@@ -11,6 +11,7 @@ export function GroupList({ query, tree, renderGroup, header, empty }) {
   const [typed, setTyped] = useState('');
   const search = typed.trim();
   const { rows, flip } = useTreeRows(tree, search);
+  const isNested = rows.some(({ canOpen }) => canOpen);
   // A match stands outside the tree, so it says where it lies.
   const describe = (group) =>
     [t(`common:groupKinds.${group.kind}`), search && tree.pathTo(group)].filter(Boolean).join(' · ');
@@ -25,7 +26,7 @@ export function GroupList({ query, tree, renderGroup, header, empty }) {
         header={search ? null : header}
         empty={search ? { message: t('common:noMatches') } : (empty ?? { message: t('noGroups') })}
         renderItem={({ item: row }) => (
-          <TreeRow row={row} onFlip={flip}>
+          <TreeRow row={row} isNested={isNested} onFlip={flip}>
             {renderGroup(row.group, describe(row.group))}
           </TreeRow>
         )}

@@ -7,8 +7,11 @@ import { IconButton } from '../IconButton';
 const INDENT = 14;
 const DEEPEST_INDENT = 4;
 
-/** Indents a group's row by its depth, beside the button that opens the groups below it. */
-export function TreeRow({ row, onFlip, children }) {
+/**
+ * Indents a group's row by its depth, beside the button that opens the groups below it. In a tree that
+ * `isNested`, every row leaves room for that button.
+ */
+export function TreeRow({ row, isNested, onFlip, children }) {
   const { t } = useTranslation('audience');
   const { group, depth, canOpen, open } = row;
   const indent = Math.min(depth, DEEPEST_INDENT) * INDENT;
@@ -16,7 +19,7 @@ export function TreeRow({ row, onFlip, children }) {
     <View className="flex-row items-center">
       <View style={{ width: indent }} />
       <View className="flex-1">{children}</View>
-      {!canOpen && depth > 0 && <View className="ms-1 w-touch" />}
+      {!canOpen && isNested && <View className="ms-1 w-touch" />}
       {canOpen && (
         <IconButton
           icon={open ? ChevronDown : ChevronRight}

@@ -11,6 +11,7 @@ import { useMembership } from '@/hooks/useSession';
 import { useSubmit } from '@/hooks/useSubmit';
 import { languageName } from '@/i18n/format';
 import { schemaResolver } from '@/i18n/validation';
+import { hasKeyboard } from '@/platform/keyboard';
 import { AccessFields } from './components/AccessFields';
 
 export default function InviteScreen({ route }) {
@@ -24,6 +25,7 @@ export default function InviteScreen({ route }) {
   const sending = useSubmit(form, useInvite(), {
     label: t('invite.send'),
     icon: Send,
+    another: { label: t('invite.another'), field: 'email' },
     done: ({ email }) => t('invite.sent', { email }),
   });
   return (
@@ -33,6 +35,7 @@ export default function InviteScreen({ route }) {
         name="email"
         kind="email"
         autoComplete="off"
+        autoFocus={hasKeyboard()}
         icon={Mail}
         label={t('invite.email')}
       />

@@ -8,23 +8,30 @@ import { TextField } from '@/components/fields/TextField';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
 import { useSubmit } from '@/hooks/useSubmit';
 import { schemaResolver } from '@/i18n/validation';
+import { hasKeyboard } from '@/platform/keyboard';
 import { PlacementFields } from './components/PlacementFields';
 
-export default function NewGroupScreen() {
+export default function NewGroupScreen({ route }) {
   const { t } = useTranslation('admin');
   const form = useForm({
     resolver: schemaResolver(newGroupSchema),
-    defaultValues: { name: '', kind: 'location', parentId: null, timeZone: null },
+    defaultValues: {
+      name: '',
+      kind: route.params?.kind ?? 'location',
+      parentId: route.params?.parentId ?? null,
+      timeZone: null,
+    },
   });
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
   const saving = useSubmit(form, useCreateGroup(), {
     label: t('group.create'),
+    another: { label: t('group.another'), field: 'name' },
     done: ({ name }) => t('group.created', { name }),
   });
   return (
     <ComposerScreen title={t('group.new')} {...saving}>
-      <TextField control={control} name="name" label={t('name')} />
+      <TextField control={control} name="name" label={t('name')} autoFocus={hasKeyboard()} />
       <ChoiceField
         control={control}
         name="kind"

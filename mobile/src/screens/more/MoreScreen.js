@@ -3,10 +3,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isAdmin } from '#domain/roles.js';
+import { FirstSteps } from '@/components/FirstSteps';
 import { TabScreen } from '@/components/screen/TabScreen';
 import { Section } from '@/components/Section';
 import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
 import { MenuContext } from '@/context/MenuContext';
+import { useOpenItemId } from '@/context/OpenItemContext';
 import { useMembership, useMemberships } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
 import { LanguageRow } from './components/LanguageRow';
@@ -17,8 +20,9 @@ const orderOf = ({ menu }) => menu.order ?? 0;
 export default function MoreScreen({ navigation }) {
   const { t } = useTranslation('more');
   const routes = useContext(MenuContext);
-  const { orgName, readTracking } = useMembership();
+  const { orgName, readTracking, role } = useMembership();
   const hasOtherOrganizations = useMemberships().length > 1;
+  const openName = useOpenItemId();
   const signOut = useSignOut();
 
   const rowsOf = (section) =>
@@ -30,6 +34,7 @@ export default function MoreScreen({ navigation }) {
           key={name}
           icon={menu.icon}
           label={t(menu.label)}
+          selected={name === openName}
           onPress={() => navigation.navigate(name)}
         />
       ));
@@ -37,7 +42,8 @@ export default function MoreScreen({ navigation }) {
 
   return (
     <TabScreen title={t('common:tabs.More')} scroll>
-      <ProfileSummary />
+      <ProfileSummary onPress={() => navigation.navigate('Profile')} />
+      {isAdmin(role) && <FirstSteps />}
       {mainRows.length > 0 && <SettingsGroup>{mainRows}</SettingsGroup>}
       {adminRows.length > 0 && (
         <Section title={t('administration')}>

@@ -29,7 +29,6 @@ export default function PasswordScreen() {
         name="password"
         label={t('password.new')}
         hint={t('validation:minLength', { min: PASSWORD_LENGTH.min })}
-        onSubmitEditing={saving.submit.onPress}
       />
       <Banner message={t('password.notice')} />
     </ComposerScreen>

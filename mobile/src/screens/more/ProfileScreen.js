@@ -28,7 +28,6 @@ export default function ProfileScreen() {
         label={t('profile.name')}
         hint={t('profile.hint')}
         autoComplete="name"
-        onSubmitEditing={saving.submit.onPress}
       />
     </ComposerScreen>
   );

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isPartner, ROLES } from '#domain/roles.js';
 import { GroupsField } from '@/components/audience/GroupsField';
+import { Banner } from '@/components/Banner';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { DateField } from '@/components/fields/DateField';
 import { useGroupTree } from '@/hooks/useGroupTree';
@@ -10,8 +12,11 @@ import { useGroupTree } from '@/hooks/useGroupTree';
 export function AccessFields({ form }) {
   const { t } = useTranslation('admin');
   const { control } = form;
-  const { tree } = useGroupTree();
+  const navigation = useNavigation();
+  const { query, tree } = useGroupTree();
   const partner = isPartner(useWatch({ control, name: 'role' }));
+  const hasNoGroups = query.isSuccess && !tree.groups.some(({ kind }) => !partner || kind === 'partner');
+  const addGroup = () => navigation.navigate('NewGroup', partner ? { kind: 'partner' } : undefined);
 
   function dropGroupsClosedTo(role) {
     if (!isPartner(role)) return form.setValue('accessEndsAt', null);
@@ -39,6 +44,12 @@ export function AccessFields({ form }) {
         partnerOnly={partner}
         hint={partner ? t('partnerGroupsOnly') : undefined}
       />
+      {hasNoGroups && (
+        <Banner
+          message={t(partner ? 'noPartnerGroups' : 'noGroups')}
+          action={{ label: t('group.new'), onPress: addGroup }}
+        />
+      )}
       {partner && (
         <DateField
           clearable
