@@ -1,5 +1,16 @@
 import assert from 'node:assert/strict';
-import { assertAccessible, fill, press, screenshot, see, seeNo, test, useApp } from './support/index.js';
+import { picture } from '#testing/pictures.js';
+import {
+  assertAccessible,
+  fill,
+  press,
+  screenshot,
+  see,
+  seeNo,
+  setOnline,
+  test,
+  useApp,
+} from './support/index.js';
 
 const { server, open } = await useApp();
 const PARTNERS_READ = 'Partners outside your organization will read this.';
@@ -47,6 +58,51 @@ test('a member shares the first post with a file, and a colleague likes it and c
   await see(page, '1 like');
   await press(page, 'Here is next week’s rota.');
   await see(page, 'Thank you!');
+});
+
+test('a post begun offline outlasts a restart, and is shared with a photo', async () => {
+  const { mia } = await storeWithPeople();
+  const page = await open(mia, { path: '/posts/new' });
+  await fill(page, 'Your post', 'The new display');
+  await setOnline(page, false);
+  await see(page, /^You are offline. What you write is kept/);
+  await setOnline(page, true);
+  await page.reload();
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose photo')]);
+  await chooser.setFiles({ name: 'display.png', mimeType: 'image/png', buffer: await picture() });
+  await see(page, /^\d+ KB$/);
+  await press(page, 'Share');
+  await page
+    .getByRole('button', { name: /^View display/ })
+    .locator('img')
+    .waitFor();
+  await see(page, 'The new display');
+  await press(page, 'New post');
+  assert.equal(await page.getByLabel('Your post').inputValue(), '');
+});
+
+test("others' likes and votes reach an open timeline, and a poll's closing time is in the reader's words", async () => {
+  const { org, manager, mia } = await storeWithPeople();
+  const ballot = { options: [{ text: 'Tea' }, { text: 'Coffee' }], closesAt: '2100-01-01T00:00Z' };
+  const { id, poll } = await manager.post('/posts', {
+    text: 'Drinks?',
+    audience: { allOrg: true },
+    poll: ballot,
+  });
+  const page = await open(mia);
+  await page.clock.install();
+  await page.reload();
+  await see(page, '0 voters');
+  await org.admin.put(`/posts/${id}/vote`, { optionIds: [poll.options[0].id] });
+  await org.admin.put(`/posts/${id}/like`);
+  await page.clock.fastForward(20_000);
+  await see(page, '1 voter');
+  await see(page, '1 like');
+
+  const german = await open(manager, { path: '/posts/new', language: 'de' });
+  await press(german, 'Umfrage', 'tab');
+  await german.locator('input[type=datetime-local]').fill('2090-03-28T18:30');
+  await see(german, 'Di., 28. März 2090, 18:30');
 });
 
 test('acceptance check 8: a vote after the closing time is refused, and the final results show', async (t) => {

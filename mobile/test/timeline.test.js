@@ -38,6 +38,12 @@ test('a like and a comment show before a slow server answers, and a failed comme
   await press('Save');
   await screen.findByText(/edited$/);
   expect((await mia.get(`/posts/${id}/comments`)).items).toMatchObject([{ text: 'Count us in' }]);
+
+  await press('Actions for this comment');
+  await press('Delete comment');
+  await press('Delete');
+  await waitFor(async () => expect((await mia.get(`/posts/${id}/comments`)).items).toEqual([]));
+  expect(screen.queryByText('Count us in')).toBeNull();
 });
 
 test('an author edits a post, and a ballot with several answers can be changed', async () => {

@@ -6,13 +6,22 @@ import { useScope } from './scope';
 
 const FEED = '/posts';
 
-export const useFeed = () => useOrgList({ kind: 'post', path: FEED });
+// Announcing each like and vote to a whole audience would cost far more than asking does: only those who look ask.
+const FEED_PAGE_EVERY_MS = 20_000;
+const POST_EVERY_MS = 10_000;
+
+export const useFeed = ({ isInView }) =>
+  useOrgList({
+    kind: 'post',
+    path: FEED,
+    refetchInterval: ({ state }) => isInView && FEED_PAGE_EVERY_MS * (state.data?.pages.length ?? 1),
+  });
 
 export const usePostsToModerate = () =>
   useOrgList({ kind: 'post', path: '/posts/moderation', persist: false });
 
 /** Starts from the feed's copy, so that a post opens at once, and offline. */
-export function usePost(id) {
+export function usePost(id, { isInView } = {}) {
   const { orgId } = useScope();
   return useOrgQuery({
     kind: 'post',
@@ -24,15 +33,18 @@ export function usePost(id) {
       return listed?.kind ? listed : undefined;
     },
     initialDataUpdatedAt: 0,
-    // Other people's likes and votes are not announced.
     staleTime: 0,
+    refetchInterval: ({ state }) => isInView && !state.error?.isGone && POST_EVERY_MS,
   });
 }
 
-export const useSharePost = () =>
+export const useSharePost = ({ onShared }) =>
   useOrgMutation({
     request: (api, post) => api.create(FEED, post),
-    onSuccess: (post, _input, cache) => cache.prepend('post', FEED, post),
+    onSuccess(post, _input, cache) {
+      cache.prepend('post', FEED, post);
+      onShared();
+    },
     refresh: ['post'],
   });
 

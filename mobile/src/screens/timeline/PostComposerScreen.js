@@ -1,7 +1,8 @@
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EMPTY_AUDIENCE } from '#domain/audiences.js';
 import { isManager } from '#domain/roles.js';
@@ -10,7 +11,10 @@ import { useSharePost } from '@/api/posts';
 import { AudienceField } from '@/components/audience/AudienceField';
 import { useUploading } from '@/components/files/AttachmentsField';
 import { FilterChips } from '@/components/FilterChips';
+import { IconButton } from '@/components/IconButton';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
+import { confirmDiscard } from '@/hooks/useDiscardGuard';
+import { useDraft } from '@/hooks/useDraft';
 import { useMembership } from '@/hooks/useSession';
 import { useSubmit } from '@/hooks/useSubmit';
 import { schemaResolver } from '@/i18n/validation';
@@ -31,11 +35,16 @@ const blankPost = ({ groupIds }) => ({
   },
 });
 
+const hasContent = ({ text, media, poll }) =>
+  media.length > 0 || [{ text }, ...poll.options].some((part) => part.text.trim());
+
+/** What is written stays on the device until it is shared or discarded. */
 export default function PostComposerScreen() {
   const { t } = useTranslation('timeline');
   const membership = useMembership();
-  const [kind, setKind] = useState('post');
-  const [defaultValues] = useState(() => blankPost(membership));
+  const draft = useDraft('post');
+  const [kind, setKind] = useState(draft.initial?.kind ?? 'post');
+  const [defaultValues] = useState(() => draft.initial?.values ?? blankPost(membership));
   const isPoll = kind === 'poll';
   const form = useForm({
     defaultValues,
@@ -44,14 +53,27 @@ export default function PostComposerScreen() {
       poll: isPoll ? post.poll : undefined,
     })),
   });
-  const share = useSharePost();
+  const share = useSharePost({ onShared: draft.clear });
   const uploading = useUploading();
-  const { dirty, submit } = useSubmit(form, share, { label: t('share'), done: () => t('shared') });
+  const { submit } = useSubmit(form, share, { label: t('share'), done: () => t('shared') });
+
+  const values = useWatch({ control: form.control });
+  const isWorthKeeping = !share.isSuccess && hasContent(values);
+  useEffect(
+    () => draft.save(isWorthKeeping ? { kind, values } : null),
+    [draft, isWorthKeeping, kind, values],
+  );
+
+  async function discard() {
+    if (await confirmDiscard()) form.reset(blankPost(membership));
+  }
 
   return (
     <ComposerScreen
       title={t(isPoll ? 'newPoll' : 'newPost')}
-      dirty={dirty}
+      dirty={uploading}
+      offlineMessage={t('offline')}
+      actions={isWorthKeeping && <IconButton icon={Trash} label={t('discardDraft')} onPress={discard} />}
       submit={{ ...submit, busy: submit.busy || uploading }}
     >
       {isManager(membership.role) && (
@@ -67,8 +89,8 @@ export default function PostComposerScreen() {
       )}
       <ContentFields control={form.control} isPoll={isPoll}>
         {isPoll && <PollFields control={form.control} />}
+        <AudienceField control={form.control} name="audience" />
       </ContentFields>
-      <AudienceField control={form.control} name="audience" />
     </ComposerScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useComments } from '@/api/postComments';
@@ -50,7 +51,7 @@ function Thread({ post, comments, onDeleted }) {
 
 export default function PostScreen({ route: { params }, navigation }) {
   const { t } = useTranslation('timeline');
-  const query = usePost(params.id);
+  const query = usePost(params.id, { isInView: useIsFocused() });
   const comments = useComments(params.id);
   useSocketEvent('changed', ({ kind, id }) => kind === 'comment' && id === params.id && query.refetch());
   return (

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import { useTranslation } from 'react-i18next';
-import { isManager, isStaff } from '#domain/roles.js';
+import { isAdmin, isManager, isStaff } from '#domain/roles.js';
 import { useFeed } from '@/api/posts';
+import { FirstSteps } from '@/components/FirstSteps';
 import { QueryList } from '@/components/query/QueryList';
 import { TabScreen } from '@/components/screen/TabScreen';
 import { useMembership } from '@/hooks/useSession';
@@ -15,13 +17,16 @@ const typeOf = (post) => (post.media.length ? 'media' : post.kind);
 
 export default function TimelineScreen({ navigation }) {
   const { t } = useTranslation('timeline');
-  const feed = useFeed();
-  const canPost = hasSomeoneToAddress(useMembership());
+  const feed = useFeed({ isInView: useIsFocused() });
+  const membership = useMembership();
+  const isNew = isAdmin(membership.role) && feed.isSuccess && feed.items.length === 0;
+  const canPost = hasSomeoneToAddress(membership);
   const compose = canPost && { label: t('newPost'), onPress: () => navigation.navigate('PostComposer') };
   return (
     <TabScreen title={t('common:tabs.Timeline')} action={compose}>
       <QueryList
         query={feed}
+        header={isNew && <FirstSteps />}
         renderItem={renderPost}
         getItemType={typeOf}
         empty={{ icon: Rows3, message: t(canPost ? 'empty' : 'emptyForReader') }}

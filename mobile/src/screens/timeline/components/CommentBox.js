@@ -7,8 +7,10 @@ import { POST_LIMITS } from '#domain/schemas/posts.js';
 import { useAddComment } from '@/api/postComments';
 import { TextField } from '@/components/fields/TextField';
 import { IconButton } from '@/components/IconButton';
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { useDraft } from '@/hooks/useDraft';
 import { useMembership, useUser } from '@/hooks/useSession';
+import { sendOnEnter } from '@/platform/sendOnEnter';
 import { PartnersNotice } from './PartnersNotice';
 
 export function CommentBox({ post, onSent }) {
@@ -21,6 +23,7 @@ export function CommentBox({ post, onSent }) {
   useEffect(() => void (typed ? draft.save(typed) : draft.clear()), [draft, typed]);
 
   const text = typed.trim();
+  const canSend = Boolean(text) && !add.isPending;
   function send() {
     setTyped('');
     add.mutate(text, {
@@ -33,6 +36,7 @@ export function CommentBox({ post, onSent }) {
 
   return (
     <>
+      <OfflineBanner message={t('offline')} />
       <PartnersNotice post={post} />
       <View className="flex-row items-end gap-2">
         <TextField
@@ -45,13 +49,14 @@ export function CommentBox({ post, onSent }) {
           onChange={setTyped}
           className="flex-1"
           inputClassName="max-h-32 web:[field-sizing:content]"
+          {...sendOnEnter(() => canSend && send())}
         />
         <IconButton
           primary
           directional
           icon={SendHorizontal}
           label={t('common:send')}
-          disabled={!text || add.isPending}
+          disabled={!canSend}
           onPress={send}
           className="mb-1"
         />

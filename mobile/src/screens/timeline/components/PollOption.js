@@ -31,7 +31,10 @@ export function PollOption({ option, poll: { multi, closed, voterCount, myOption
       )}
     >
       <View
-        className={clsx('absolute inset-y-0 start-0', chosen ? 'bg-accent-tint' : 'bg-line')}
+        className={clsx(
+          'absolute inset-y-0 start-0 web:transition-[width] web:duration-300',
+          chosen ? 'bg-accent-tint' : 'bg-line',
+        )}
         style={{ width: `${share * 100}%` }}
       />
       <View className="min-h-12 flex-row items-center gap-3 px-3 py-2">

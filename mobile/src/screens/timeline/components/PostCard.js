@@ -11,7 +11,7 @@ import { Reactions } from './Reactions';
 const FEED_LINES = 8;
 
 /** In the feed, `onOpen` leads to the whole text and the comments. */
-export function PostCard({ post, selected, onOpen, onDeleted }) {
+export function PostCard({ post, onOpen, onDeleted }) {
   const { t } = useTranslation('timeline');
   const text = (
     <Text variant={post.poll ? 'strong' : 'body'} numberOfLines={onOpen && FEED_LINES} selectable={!onOpen}>
@@ -19,7 +19,7 @@ export function PostCard({ post, selected, onOpen, onDeleted }) {
     </Text>
   );
   return (
-    <Card selected={selected} className="pb-1">
+    <Card className="pb-1">
       <Byline of={post}>
         <PostMenu post={post} onDeleted={onDeleted} />
       </Byline>

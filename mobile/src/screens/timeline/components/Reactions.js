@@ -12,7 +12,7 @@ function Reaction({ icon, text, active, ...props }) {
   const Box = props.onPress ? Touchable : View;
   const tone = active ? 'accent' : 'muted';
   return (
-    <Box className="min-h-touch shrink flex-row items-center gap-2" {...props}>
+    <Box className="min-h-touch shrink flex-row items-center gap-2 rounded-input px-2" {...props}>
       <Icon icon={icon} tone={tone} filled={active} />
       <Text variant="secondary" weight="semibold" tone={tone} className="shrink">
         {text}
@@ -29,7 +29,7 @@ export function Reactions({ post: { id, liked, likeCount, commentCount }, onComm
     like.mutate({ id, liked: !liked });
   };
   return (
-    <View className="flex-row gap-6 border-t border-line pt-1">
+    <View className="-mx-4 flex-row gap-2 border-t border-line px-2 pt-1">
       <Reaction
         role="checkbox"
         aria-checked={liked}
