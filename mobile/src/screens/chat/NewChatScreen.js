@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { LIMITS } from '#domain/limits.js';
 import { useStartConversation } from '@/api/chat';
 import { ChipCloud } from '@/components/ChipCloud';
@@ -32,8 +33,18 @@ export default function NewChatScreen() {
         { onSuccess: ({ id }) => finish('Conversation', { id }) },
       ),
   };
-  const titleField = isGroup && (
-    <TextField label={t('groupName')} value={title} onChange={setTitle} maxLength={LIMITS.name} />
+  // Beneath the list, so that a tick does not move the next row from under the finger.
+  const chosen = (
+    <>
+      {chips.length > 0 && (
+        <View className="-mx-4">
+          <ChipCloud oneLine chips={chips} />
+        </View>
+      )}
+      {isGroup && (
+        <TextField label={t('groupName')} value={title} onChange={setTitle} maxLength={LIMITS.name} />
+      )}
+    </>
   );
 
   return (
@@ -41,10 +52,9 @@ export default function NewChatScreen() {
       title={t('newChat')}
       scroll={false}
       dirty={isGroup && title}
-      notice={titleField}
+      notice={chosen}
       submit={submit}
     >
-      {chips.length > 0 && <ChipCloud oneLine chips={chips} />}
       <PeopleList
         selectedIds={memberIds}
         excludeIds={[user.id]}

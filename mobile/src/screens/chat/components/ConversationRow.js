@@ -42,7 +42,7 @@ export function ConversationRow({ conversation, ...card }) {
             {conversationName(conversation)}
           </Text>
           {hasPartners && <ExternalMark />}
-          <Text variant="caption" tone={unreadCount ? 'accent' : 'muted'} className="ms-auto">
+          <Text variant="caption" tone={unreadCount ? 'accent' : 'muted'} className="ms-auto shrink-0">
             {timeOrDay(lastMessageAt)}
           </Text>
         </View>

@@ -6,41 +6,23 @@ import { CHAT_LIMITS } from '#domain/schemas/chat.js';
 import { useDeleteMessage, useEditMessage } from '@/api/chat';
 import { discardEntry } from '@/api/outbox';
 import { ActionSheet } from '@/components/ActionMenu';
-import { Button } from '@/components/Button';
-import { TextField } from '@/components/fields/TextField';
-import { Sheet } from '@/components/Sheet';
-import { confirmDiscard } from '@/hooks/useDiscardGuard';
+import { EditTextSheet } from '@/components/EditTextSheet';
 import { confirm } from '@/utils/confirm';
 
 function EditSheet({ message, onClose }) {
   const { t } = useTranslation('chat');
   const edit = useEditMessage();
-  const [text, setText] = useState(message.text);
-
-  async function leave() {
-    if (text === message.text || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet visible title={t('editMessage')} onClose={leave}>
-      <TextField
-        multiline
-        autoFocus
-        hideLabel
-        label={t('messageText')}
-        value={text}
-        onChange={setText}
-        maxLength={CHAT_LIMITS.text}
-        inputClassName="h-32"
-      />
-      <Button
-        size="large"
-        label={t('common:save')}
-        busy={edit.isPending}
-        disabled={!text.trim() && !message.attachments.length}
-        onPress={() => edit.mutate({ ...message, text }, { onSuccess: onClose })}
-      />
-    </Sheet>
+    <EditTextSheet
+      title={t('editMessage')}
+      label={t('messageText')}
+      text={message.text}
+      maxLength={CHAT_LIMITS.text}
+      mayBeEmpty={message.attachments.length > 0}
+      busy={edit.isPending}
+      onSave={(text) => edit.mutate({ ...message, text }, { onSuccess: onClose })}
+      onClose={onClose}
+    />
   );
 }
 

@@ -9,6 +9,7 @@ import { ChipCloud } from '@/components/ChipCloud';
 import { TextField } from '@/components/fields/TextField';
 import { usePickFile } from '@/components/files/usePickFile';
 import { IconButton } from '@/components/IconButton';
+import { hasKeyboard } from '@/platform/keyboard';
 import { sendOnEnter } from '@/platform/sendOnEnter';
 import { useMessageDraft } from '../hooks/useMessageDraft';
 import { useSayTyping } from '../hooks/useTyping';
@@ -42,6 +43,7 @@ export function MessageComposer({ conversationId }) {
         </View>
         <TextField
           multiline
+          autoFocus={hasKeyboard()}
           hideLabel
           label={t('message')}
           placeholder={t('write')}

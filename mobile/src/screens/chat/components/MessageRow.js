@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
 import { AttachmentList } from '@/components/files/AttachmentList';
 import { PersonName } from '@/components/PersonName';
 import { Text } from '@/components/Text';
@@ -46,21 +47,38 @@ export function MessageRow({ row, inGroup, onChoose }) {
   const choose = () => onChoose(row);
   const press = own &&
     !message.deletedAt && { onPress: choose, onLongPress: choose, accessibilityHint: t('ownHint') };
+  const isNamed = inGroup && !own;
   const Body = press ? Touchable : View;
 
   return (
     <View>
       {startsDay && <DayHeading time={message.sentAt} />}
-      <View className={clsx('w-3/4 gap-1', side, own && 'self-end', startsRun ? 'pt-3' : 'pt-1')}>
-        {inGroup && !own && startsRun && (
-          <PersonName person={message.sender} variant="secondary" weight="semibold" />
+      <View
+        className={clsx(
+          'w-3/4 gap-1',
+          side,
+          own && 'self-end',
+          startsRun ? 'pt-3' : 'pt-1',
+          isNamed && 'ms-10',
+        )}
+      >
+        {isNamed && startsRun && (
+          <>
+            <View className="absolute -start-10 top-3">
+              <Avatar person={message.sender} size={32} />
+            </View>
+            <PersonName person={message.sender} variant="secondary" weight="semibold" />
+          </>
         )}
         {message.attachments.length > 0 && (
           <View className="w-full max-w-xs">
             <AttachmentList attachments={message.attachments} />
           </View>
         )}
-        <Body className={clsx('max-w-full gap-1', side, press && !hasBubble && 'min-h-touch')} {...press}>
+        <Body
+          className={clsx('max-w-full gap-1 rounded-md', side, press && !hasBubble && 'min-h-touch')}
+          {...press}
+        >
           {hasBubble && <Bubble message={message} own={own} />}
           {(endsRun || entry || !hasBubble || message.editedAt) && (
             <MessageStatus message={message} state={state} />
