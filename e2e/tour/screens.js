@@ -55,6 +55,7 @@ export function listStops(ids) {
       ArticleReach: of(spring),
       ArticlePeople: of(policy),
       TaskComposer: {},
+      Copies: of(recall),
       TaskProgress: of(recall),
       Assignment: of(recall, { userId: ids.lena }),
       FormBuilder: of(form),
