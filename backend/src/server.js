@@ -19,6 +19,8 @@ import { loadJobs } from './workers/index.js';
 
 // A whole store or hospital signs in from one address.
 const USERS_PER_ADDRESS = 10;
+// After a restart every open app connects at once. Past this queue a connection waits seconds for TCP to try again.
+const WAITING_CONNECTIONS = 4096;
 
 /** Opens the parts that services reach through `ctx.runtime`, adding to `closers` what must be closed again. */
 async function openRuntime(config, options, closers) {
@@ -81,7 +83,7 @@ export async function startServer(config, options = {}) {
     closers.push(() => Promise.all([app.close(), runtime.sockets.dropClients()]));
 
     await releaseStartUpMemory();
-    await app.listen({ host: config.host, port: config.port });
+    await app.listen({ host: config.host, port: config.port, backlog: WAITING_CONNECTIONS });
     const url = localUrl(config.host, app.server.address().port);
     runtime.publicUrl = config.publicUrl ?? url;
     await runtime.jobs.startWorkers(runtime);

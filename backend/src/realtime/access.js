@@ -1,31 +1,11 @@
-import { isPartner } from '#domain/roles.js';
 import { Refusal } from '#core/errors.js';
 import { rooms } from '#core/rooms.js';
-import { asCaller, loadActors } from '#services/shared/callers.js';
-
-const roomsOf = ({ orgId, role, principals }) => [
-  ...principals.map((id) => rooms.principal(orgId, id)),
-  ...(isPartner(role) ? [rooms.partners(orgId)] : []),
-];
-
-/** The rooms that a socket's caller may be in, and the time at which that must be looked at again. */
-async function grantFor(runtime, caller) {
-  const { userId, expiresAt } = caller.identity;
-  const actors = await asCaller(runtime, caller, 'user', (ctx) => loadActors(ctx, userId), {
-    readOnly: true,
-  });
-  if (!actors.some(({ orgId }) => orgId === caller.orgId)) throw new Refusal('NO_ACTIVE_MEMBERSHIP');
-  const endings = actors
-    .filter((actor) => actor.accessEndsAt)
-    .map((actor) => actor.accessEndsAt - runtime.now());
-  return {
-    rooms: [rooms.member(caller.orgId, userId), ...actors.flatMap(roomsOf)],
-    reviewInMs: Math.min(expiresAt - Date.now(), ...endings),
-  };
-}
+import { createGrants } from './grants.js';
 
 /** Keeps each socket in exactly the rooms that its user may hear. */
 export function createRoomKeeper(runtime, io) {
+  const grantFor = createGrants(runtime);
+
   function leaveGranted(socket) {
     for (const room of socket.data.grant.rooms) socket.leave(room);
     clearTimeout(socket.data.reviewTimer);
@@ -44,7 +24,7 @@ export function createRoomKeeper(runtime, io) {
     const turn = ++socket.data.reviews;
     const { caller } = socket.data;
     const expired = caller.identity.expiresAt <= Date.now();
-    const outcome = expired ? new Error('expired') : await grantFor(runtime, caller).catch((error) => error);
+    const outcome = expired ? new Error('expired') : await grantFor(caller).catch((error) => error);
     if (turn !== socket.data.reviews || !socket.connected) return;
     const lostAccess = outcome instanceof Refusal;
     if (orgId || lostAccess) socket.emit('access:changed', { orgId: orgId ?? caller.orgId });
@@ -64,7 +44,7 @@ export function createRoomKeeper(runtime, io) {
   return {
     async admit(socket, caller) {
       const changesBefore = changes;
-      socket.data = { caller, changesBefore, reviews: 0, grant: await grantFor(runtime, caller) };
+      socket.data = { caller, changesBefore, reviews: 0, grant: await grantFor(caller) };
     },
 
     welcome(socket) {
@@ -79,7 +59,7 @@ export function createRoomKeeper(runtime, io) {
       const caller = { ...socket.data.caller, identity };
       const { reviews } = socket.data;
       const changesBefore = changes;
-      const grant = await grantFor(runtime, caller);
+      const grant = await grantFor(caller);
       socket.data.caller = caller;
       if (reviews !== socket.data.reviews || changesBefore !== changes) await review(socket, { orgId: null });
       else if (socket.connected) enter(socket, grant);
@@ -91,9 +71,7 @@ export function createRoomKeeper(runtime, io) {
       const open = userIds
         .flatMap((id) => [...(adapter.rooms.get(rooms.user(id)) ?? [])])
         .map((id) => sockets.get(id));
-      open.forEach(leaveGranted);
-      // One after the other, so that moving a large group leaves the database to other requests too.
-      for (const socket of open) await review(socket, { orgId });
+      await Promise.all(open.map((socket) => review(socket, { orgId })));
     },
   };
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { andIf, firstOf, rowsOf } from '../shared/sql.js';
+import { andIf, anyOf, firstOf, rowsOf } from '../shared/sql.js';
 import { isActive, isPlaced } from './people.js';
 
 const activeMemberships = (userId, now) => sql`
@@ -30,4 +30,14 @@ export const listActiveMemberships = ({ db, now }, userId, { after, limit = null
     db,
     sql`${activeMemberships(userId, now)} ${andIf(after, ([orgId]) => sql`m.org_id > ${orgId}`)}
         order by m.org_id limit ${limit}`,
+  );
+
+/** A row for each active membership of each sign-in, or one without a role. None for a sign-in that has ended. */
+export const listSessionMemberships = ({ db, now }, sessionIds) =>
+  rowsOf(
+    db,
+    sql`select s.id as session_id, u.language as user_language, membership.*
+        from sessions s join users u on u.id = s.user_id
+        left join lateral (${activeMemberships(sql`s.user_id`, now)} offset 0) membership on true
+        where s.id = ${anyOf(sessionIds)}`,
   );

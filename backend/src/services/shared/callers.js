@@ -7,6 +7,7 @@ import {
   findActiveMembership,
   findSessionMembership,
   listActiveMemberships,
+  listSessionMemberships,
 } from '#repositories/members/actors.js';
 import { updateMembership } from '#repositories/members/memberships.js';
 import { acrossOrganizations, inOrganization } from './context.js';
@@ -66,3 +67,13 @@ export async function loadActor(ctx, userId) {
 /** One actor for each organization that a person has access to. Needs a context across organizations. */
 export const loadActors = async (ctx, userId, page) =>
   (await listActiveMemberships(ctx, userId, page)).map(toActor);
+
+/** For each sign-in its person's `language` and `actors`, or undefined if it has ended. */
+export async function loadSignIns(runtime, sessionIds) {
+  const rows = await acrossOrganizations(runtime, (ctx) => listSessionMemberships(ctx, sessionIds), {
+    readOnly: true,
+  });
+  const signIns = new Map(rows.map((row) => [row.sessionId, { language: row.userLanguage, actors: [] }]));
+  for (const row of rows) if (row.role) signIns.get(row.sessionId).actors.push(toActor(row));
+  return sessionIds.map((id) => signIns.get(id));
+}
