@@ -1,12 +1,11 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { createQueryBuilder } from './queryBuilder.js';
 import { RESTRICTED_ROLE } from './restrictedRole.js';
 
 export const ALL_ORGANIZATIONS = Symbol('all organizations');
 
 const MAX_PREPARED_STATEMENTS = 1000;
 const MAX_PREPARED_PARAMETERS = 60;
-const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
 const statementNames = new Map();
 
 /** Naming a statement has it planned once per connection; planning costs more than most queries here. */
@@ -23,6 +22,16 @@ const scopeSettings = (scope) =>
     ? `SET LOCAL crewline.org = ''; SET LOCAL crewline.all_orgs = 'on'`
     : `SET LOCAL crewline.org = ${pg.escapeLiteral(scope)}; SET LOCAL crewline.all_orgs = ''`;
 
+/** Statements sent in one tick leave in one write. Each write wakes the database, which costs more than a lookup. */
+function send(client, statement) {
+  const { stream } = client.connection;
+  if (!stream.writableCorked) {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+  return client.query(statement);
+}
+
 /**
  * Returns `transact({ scope, readOnly }, work)`. Row-level security confines `work` to `scope`: one
  * organization's id, or ALL_ORGANIZATIONS. Connections are pipelined, so BEGIN travels with the first query.
@@ -33,21 +42,17 @@ export function createTransact(pool, { needsRestrictedRole, onStatement }) {
   return async function transact({ scope, readOnly }, work) {
     const client = await pool.connect();
     let open = true;
-    const connection = {
-      query(text, values) {
-        if (!open) throw new Error('The transaction has ended');
-        onStatement?.(text);
-        return client.query({ text, values, name: statementName(text, values) });
-      },
-      release() {},
-    };
-    const db = new Kysely({ dialect: new PostgresDialect({ pool: { connect: () => connection } }), plugins });
-    const setScope = (next) => connection.query(scopeSettings(next));
+    function query(text, values, rowMode) {
+      if (!open) throw new Error('The transaction has ended');
+      onStatement?.(text);
+      return send(client, { text, values, rowMode, name: statementName(text, values) });
+    }
+    const setScope = (next) => query(scopeSettings(next));
 
     const end = async (command) => {
       open = false;
       try {
-        const result = await client.query(command);
+        const result = await send(client, command);
         client.release();
         return result.command;
       } catch (error) {
@@ -56,17 +61,24 @@ export function createTransact(pool, { needsRestrictedRole, onStatement }) {
       }
     };
 
-    const begun = client.query(`BEGIN ${readOnly ? 'READ ONLY' : ''}; ${stepDown} ${scopeSettings(scope)}`);
+    const begun = send(client, `BEGIN ${readOnly ? 'READ ONLY' : ''}; ${stepDown} ${scopeSettings(scope)}`);
     let result;
     try {
-      [, result] = await Promise.all([begun, work({ db, connection, setScope })]);
+      [, result] = await Promise.all([
+        begun,
+        work({ db: createQueryBuilder(query), connection: { query }, setScope }),
+      ]);
     } catch (error) {
       await end('ROLLBACK').catch(() => {});
       throw error;
     }
-    // A read has nothing to lose, so its answer does not wait for the commit.
-    if (readOnly) end('COMMIT').catch(() => {});
-    else if ((await end('COMMIT')) !== 'COMMIT') throw new Error('A failed statement undid the transaction');
+    if (readOnly) {
+      // A read has nothing to lose: neither its answer nor the connection's next transaction waits for the commit.
+      open = false;
+      send(client, 'COMMIT').catch(() => {});
+      client.release();
+    } else if ((await end('COMMIT')) !== 'COMMIT')
+      throw new Error('A failed statement undid the transaction');
     return result;
   };
 }
