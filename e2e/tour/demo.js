@@ -11,7 +11,7 @@ export async function startDemo(server) {
     return { ...server.actAs(session, orgId), password };
   }
 
-  const keys = ['admin', 'manager', 'member', 'lena', 'partner'];
+  const keys = ['admin', 'manager', 'member', 'lena', 'partner', 'safety'];
   const people = Object.fromEntries(await Promise.all(keys.map(async (key) => [key, await signIn(key)])));
   const { admin, manager, member, lena, partner } = people;
 

@@ -87,6 +87,7 @@ export function listStops(ids) {
       LinkTerms: of(link),
       'Member-deactivate': { ...of(ids.member), press: ['admin:member.deactivate'] },
     }),
+    ...stopsAs('safety', { 'TaskComposer-several': {} }),
     ...stopsAs('partner', { 'Tasks-partner': {} }),
   ];
 }
