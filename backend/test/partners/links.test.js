@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, describe, it } from 'node:test';
+import { parse } from 'csv-parse/sync';
 import { linkGroups } from '#testing/links.js';
 import { useServer } from '#testing/server.js';
 import { newAddress, PASSWORD } from '#testing/world.js';
@@ -225,4 +226,25 @@ it('reviews where a partner comes from, when they were active and whom they can 
   assert.ok(lastActiveAt);
   assert.deepEqual(await host.admin.get(`${path}/people`), found);
   await assert.rejects(host.admin.get(`/partners/${host.admin.id}/people`), { status: 404 });
+});
+
+it('exports each partner with their own figures, and tells the host when the roster changes', async () => {
+  const contractor = await addContractor();
+  const { host, group } = await addHost('Shop', contractor);
+  const socket = await host.admin.connect();
+  await contractor.guest.addPerson('Noor', { groupIds: [contractor.crew.id] });
+  while ((await socket.next('changed')).kind !== 'member');
+
+  const pat = await host.addPerson('Pat', { role: 'partner' });
+  await host.admin.post('/tasks', { title: 'Mop', audience: { groupIds: [group.id] } });
+  await host.admin.post('/tasks', { title: 'Lock up', audience: { userIds: [contractor.cleo.id, pat.id] } });
+  const [, ...rows] = parse(await host.admin.get('/partners/export'), { bom: true });
+  assert.deepEqual(
+    rows.map(([name, , source, , , people, tasks]) => [name, source === 'Cleaners', people, tasks]),
+    [
+      ['Cleo', true, '1', '2'],
+      ['Noor', true, '1', '1'],
+      ['Pat', false, '0', '1'],
+    ],
+  );
 });

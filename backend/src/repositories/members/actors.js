@@ -16,6 +16,9 @@ const activeMemberships = (userId, now) => sql`
 export const findActiveMembership = ({ db, orgId, now }, userId) =>
   firstOf(db, sql`${activeMemberships(userId, now)} and m.org_id = ${orgId}`);
 
+export const findActiveMemberships = ({ db, orgId, now }, userIds) =>
+  rowsOf(db, sql`${activeMemberships(anyOf(userIds), now)} and m.org_id = ${orgId}`);
+
 /** No row if the sign-in has ended, and a row without a role if it has no access to the organization. */
 export const findSessionMembership = ({ db, orgId, now }, { userId, sessionId }) =>
   firstOf(

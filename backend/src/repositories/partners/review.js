@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { feedOf } from '../items/access.js';
 import { inScope, isActive } from '../members/people.js';
-import { andIf, firstOf, holdsWords, rowsOf } from '../shared/sql.js';
+import { andIf, countForEach, holdsWords, json, rowsOf } from '../shared/sql.js';
 
 export const listPartners = ({ db, orgId, now }, { userId, q, after, limit }) =>
   rowsOf(
@@ -17,18 +17,25 @@ export const listPartners = ({ db, orgId, now }, { userId, q, after, limit }) =>
         order by m.sort_name, m.user_id limit ${limit}`,
   );
 
-/** Counts the very feeds that serve the actor. */
-export const countReadableItems = (db, actor, kinds) =>
-  firstOf(
+/** Counts the very feeds that serve each actor. Maps a user's id to a count for each kind. */
+export async function countReadableItems({ db, orgId }, actors, kinds) {
+  const reader = { orgId, principals: sql`reader.principals` };
+  const countOf = (kind) =>
+    sql`(select count(*) from ${feedOf(reader, { kind, limit: null })} f) as ${sql.id(kind)}`;
+  const readers = actors.map(({ userId: id, principals }) => ({ id, principals }));
+  const rows = await rowsOf(
     db,
-    sql`select ${sql.join(kinds.map((kind) => sql`(select count(*) from ${feedOf(actor, { kind, limit: null })} f) as ${sql.id(kind)}`))}`,
+    sql`select reader.id, ${sql.join(kinds.map(countOf))}
+        from jsonb_to_recordset(${json(readers)}) as reader (id uuid, principals uuid[])`,
   );
-
-export async function countOthersInScope({ db, orgId, now }, userId, scope) {
-  const { count } = await firstOf(
-    db,
-    sql`select count(*) from memberships m
-        where m.org_id = ${orgId} and ${isActive(now)} and m.user_id <> ${userId} and ${inScope(orgId, 'm.user_id', scope)}`,
-  );
-  return count;
+  return new Map(rows.map(({ id, ...counts }) => [id, counts]));
 }
+
+/** For each of the actors, how many other people lie in `scopeOf(actor)`. */
+export const countOthersInScope = ({ db, orgId, now }, actors, scopeOf) =>
+  countForEach(
+    db,
+    actors,
+    (actor) => sql`select count(*) from memberships m where m.org_id = ${orgId} and ${isActive(now)}
+      and m.user_id <> ${actor.userId} and ${inScope(orgId, 'm.user_id', scopeOf(actor))}`,
+  );

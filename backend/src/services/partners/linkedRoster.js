@@ -19,6 +19,7 @@ export async function applyLinks(ctx, userIds) {
   await people.settleLinkedMemberships(ctx, userIds);
   await placeByLinks(ctx, userIds);
   await rosterChanged({ ...ctx, causedByLink: true }, userIds);
+  announceChange(ctx, { kind: 'member' }, [ADMINS]);
 }
 
 export async function setBarred(ctx, userId, barred) {

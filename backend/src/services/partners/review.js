@@ -9,10 +9,10 @@ import { findSourceNames } from '#repositories/partners/links.js';
 import * as review from '#repositories/partners/review.js';
 import { findPeople } from '../members/people.js';
 import { audit } from '../shared/audit.js';
-import { loadActor } from '../shared/callers.js';
+import { loadActor, loadActorsHere } from '../shared/callers.js';
 import { switchScope } from '../shared/context.js';
 
-const EXPORT_PAGE = 20;
+const EXPORT_PAGE = 200;
 
 export async function listPartners(ctx, { q, userId, cursor, limit }) {
   const rows = await review.listPartners(ctx, {
@@ -38,27 +38,39 @@ async function loadPartner(ctx, userId) {
   return actor;
 }
 
-async function withAccess(ctx, partner) {
-  const actor = await loadPartner(ctx, partner.userId);
-  return {
-    ...partner,
-    knownPeople: await review.countOthersInScope(ctx, actor.userId, knownPeopleScope(actor)),
-    readable: await review.countReadableItems(ctx.db, actor, ITEM_KINDS),
-  };
+/** Partners in the same groups know as many people as each other, so one of them is counted for all. */
+async function countKnownPeople(ctx, actors) {
+  const groupsOf = ({ groupIds }) => groupIds.toSorted().join();
+  const samples = new Map(actors.map((actor) => [groupsOf(actor), actor]));
+  const counts = await review.countOthersInScope(ctx, [...samples.values()], knownPeopleScope);
+  const byGroups = new Map([...samples.keys()].map((groups, index) => [groups, counts[index]]));
+  return new Map(actors.map((actor) => [actor.userId, byGroups.get(groupsOf(actor))]));
+}
+
+/** A page of partners with their figures. Someone whose access ends just then is left out. */
+async function reviewPage(ctx, filter) {
+  const page = await listPartners(ctx, filter);
+  const actors = await loadActorsHere(
+    ctx,
+    page.items.map(({ userId }) => userId),
+  );
+  const known = await countKnownPeople(ctx, actors);
+  const readable = await review.countReadableItems(ctx, actors, ITEM_KINDS);
+  const items = page.items
+    .filter(({ userId }) => known.has(userId))
+    .map((partner) => ({
+      ...partner,
+      knownPeople: known.get(partner.userId),
+      readable: readable.get(partner.userId),
+    }));
+  return { ...page, items };
 }
 
 export const reviewPartner = async (ctx, userId) =>
-  withAccess(ctx, found((await listPartners(ctx, { userId, limit: 1 })).items[0]));
+  found((await reviewPage(ctx, { userId, limit: 1 })).items[0]);
 
 export const listKnownPeople = async (ctx, userId, page) =>
   findPeople({ ...ctx, actor: await loadPartner(ctx, userId) }, page);
-
-async function reviewPage(ctx, cursor) {
-  const page = await listPartners(ctx, { cursor, limit: EXPORT_PAGE });
-  const items = [];
-  for (const partner of page.items) items.push(await withAccess(ctx, partner));
-  return { ...page, items };
-}
 
 export async function exportReview({ actor, transact }) {
   await transact((ctx) => audit(ctx, 'partners.reviewExported', ctx.orgId));
@@ -67,7 +79,7 @@ export async function exportReview({ actor, transact }) {
 
   async function* rows() {
     for await (const partner of allItems((cursor) =>
-      transact((ctx) => reviewPage(ctx, cursor), { readOnly: true }),
+      transact((ctx) => reviewPage(ctx, { cursor, limit: EXPORT_PAGE }), { readOnly: true }),
     )) {
       yield [
         partner.displayName,

@@ -5,6 +5,7 @@ import { requireAccess, requireOperator, toActor } from '#policies/actors.js';
 import { findSessionUser } from '#repositories/accounts/sessions.js';
 import {
   findActiveMembership,
+  findActiveMemberships,
   findSessionMembership,
   listActiveMemberships,
   listSessionMemberships,
@@ -63,6 +64,10 @@ export async function loadActor(ctx, userId) {
   const membership = await findActiveMembership(ctx, userId);
   return membership ? toActor(membership) : null;
 }
+
+/** The same for many people at once, leaving out those without access. */
+export const loadActorsHere = async (ctx, userIds) =>
+  (await findActiveMemberships(ctx, userIds)).map(toActor);
 
 /** One actor for each organization that a person has access to. Needs a context across organizations. */
 export const loadActors = async (ctx, userId, page) =>
