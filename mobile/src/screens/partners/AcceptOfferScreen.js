@@ -36,7 +36,6 @@ function Acceptance({ code, offer: { orgName: name, requiresApproval, endsAt } }
         label={t('accept.group')}
         hint={t('accept.groupHint')}
         options={options}
-        disabled={!options.length}
       />
       <Button
         variant="text"
