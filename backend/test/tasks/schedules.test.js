@@ -37,6 +37,24 @@ test('a local deadline holds in each zone across clock changes, and follows a ch
   assert.deepEqual(await dueFor(task), ['01-10T00:00', '01-10T06:00', '01-10T00:00']);
 });
 
+test("a store's own deadline follows it to another region and into another zone, and no other store's does", async () => {
+  const { org, germany, portugal, hamburg, munich, join, send } = await addChain(server);
+  const people = [await join('Mia', [hamburg]), await join('Max', [munich])];
+  const task = await send([germany, portugal], {
+    dueLocal: '2037-01-10T09:00',
+    completion: 'onePerLocation',
+  });
+  const hoursOf = async (person) => {
+    const { assignment, locations } = await person.get(`/tasks/${task.id}`);
+    return [assignment, ...locations].map(({ dueAt }) => dueAt.slice(11, 13)).join(' ');
+  };
+
+  await org.admin.patch(`/groups/${hamburg.id}`, { parentId: portugal.id });
+  assert.deepEqual(await Promise.all(people.map(hoursOf)), ['09 09', '08 08']);
+  await org.admin.patch(`/groups/${portugal.id}`, { timeZone: 'Europe/Istanbul' });
+  assert.deepEqual(await Promise.all(people.map(hoursOf)), ['06 06', '08 08']);
+});
+
 test('saving a task unchanged moves no deadline, also in the hour that a clock change repeats', async () => {
   const { lead, hamburg, join, send } = await addChain(server);
   const mia = await join('Mia', [hamburg]);
@@ -152,18 +170,18 @@ test('a large send that breaks off halfway is finished later, and loses nobody',
   const run = (statement) => server.runtime.database.pool.query(statement);
   await run(`
     insert into memberships (org_id, user_id, role, status, display_name, sort_name, joined_at)
-    select '${org.id}', gen_random_uuid(), 'member', 'active', 'Sample', 'sample', now() from generate_series(1, 5998);
-    alter table assignments add constraint break_off check (user_id < 'c0000000-0000-0000-0000-000000000000') not valid`);
+    select '${org.id}', gen_random_uuid(), 'member', 'active', 'Sample', 'sample', now() from generate_series(1, 11998);
+    alter table assignments add constraint break_off check (user_id < 'f0000000-0000-0000-0000-000000000000') not valid`);
   const { log } = server.runtime;
   log.level = 'silent';
   const task = await send([], { audience: { allOrg: true } });
   log.level = 'error';
-  assert.equal(await score(task), '0/2500');
+  assert.equal(await score(task), '0/10000');
 
   await run('alter table assignments drop constraint break_off');
   await advanceTo();
-  assert.equal(await score(task), '0/6000');
+  assert.equal(await score(task), '0/12000');
   await lead.patch(`/tasks/${task.id}`, { dueAt: '2020-01-01T00:00:00Z' });
-  assert.equal((await lead.get(`/tasks/${task.id}/progress`)).overdue, 6000);
-  assert.equal((await lead.get(`/tasks/${task.id}/export`)).toString().trim().split('\n').length, 6001);
+  assert.equal((await lead.get(`/tasks/${task.id}/progress`)).overdue, 12_000);
+  assert.equal((await lead.get(`/tasks/${task.id}/export`)).toString().trim().split('\n').length, 12_001);
 });

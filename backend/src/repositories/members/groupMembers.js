@@ -38,3 +38,12 @@ export const listPlacementsWithin = ({ db, orgId }, groupId) =>
         where inside.org_id = ${orgId} and inside.group_id = ${groupId} and own.direct and not own.linked
         group by own.user_id`,
   );
+
+/** Up to `limit` of the people in a group or below it. */
+export async function listUserIdsWithin({ db, orgId }, groupId, limit) {
+  const rows = await rowsOf(
+    db,
+    sql`select user_id from group_members where org_id = ${orgId} and group_id = ${groupId} limit ${limit}`,
+  );
+  return rows.map(({ userId }) => userId);
+}

@@ -3,6 +3,7 @@ import { isPerLocation } from '#domain/tasks.js';
 import { inScope, personOf } from '../members/people.js';
 import { andIf, rowsOf } from '../shared/sql.js';
 import { locationInScope } from './locations.js';
+import { countsByItself } from './progress.js';
 
 /** The answers and reopenings that meet `condition`, oldest first. */
 const eventsWhere = (ctx, taskId, condition) => sql`(
@@ -39,7 +40,7 @@ export const listPersonEvidence = (ctx, task, { scope, after, limit }) =>
           case when a.done_at is not null or a.reopened_at is not null
             then ${eventsWhere(ctx, task.id, sql`e.user_id = a.user_id and e.location_id is null`)} end as events
         from assignments a where a.task_id = ${task.id} and ${inScope(ctx.orgId, 'a.user_id', scope)}
-          ${andIf(isPerLocation(task), () => sql`a.counted and a.location_ids = '{}'`)}
+          and ${countsByItself('a', sql.lit(isPerLocation(task)))}
           ${andIf(after, ([id]) => sql`a.user_id > ${id}`)}
         order by a.user_id limit ${limit}`,
   );

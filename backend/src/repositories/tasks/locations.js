@@ -47,8 +47,21 @@ export async function reopenLocation({ db, now }, { taskId, locationId }, reason
   return rows.map(({ userId }) => userId);
 }
 
+const runningAtOrBelow = (orgId, groupId) => sql`g.org_id = ${orgId} and ${groupId} = any(g.path)
+  and l.location_id = g.id and (select status = 'sent' from tasks where id = l.task_id)`;
+
 /** After a group has moved: the locations at or below it take their new place in every running task. */
 export const followGroupMove = ({ db, orgId }, groupId) =>
-  sql`update task_locations l set path = g.path from groups g, tasks t
-      where g.org_id = ${orgId} and ${groupId} = any(g.path) and l.location_id = g.id
-        and t.id = l.task_id and t.status = 'sent'`.execute(db);
+  sql`update task_locations l set path = g.path from groups g where ${runningAtOrBelow(orgId, groupId)}`.execute(
+    db,
+  );
+
+/** The running tasks with a local deadline that a location at or below the group has yet to meet. */
+export async function listTaskIdsDueIn({ db, orgId }, groupId) {
+  const rows = await rowsOf(
+    db,
+    sql`select distinct l.task_id from task_locations l, groups g where ${runningAtOrBelow(orgId, groupId)}
+          and l.done_at is null and (select due_local is not null from tasks where id = l.task_id)`,
+  );
+  return rows.map(({ taskId }) => taskId);
+}

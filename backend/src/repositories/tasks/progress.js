@@ -6,13 +6,17 @@ import { locationInScope } from './locations.js';
 
 const ALL = { everyone: true };
 
+/** Whether the assignment under `alias` counts towards progress by itself, and not through its locations. */
+export const countsByItself = (alias, perLocation) =>
+  sql`(not ${perLocation} or ${sql.ref(`${alias}.counted`)} and ${sql.ref(`${alias}.location_ids`)} = '{}')`;
+
 /** What progress counts: each recipient, or each location and each recipient who answers without one. */
 function units(orgId, task, scope) {
   const people = sql`select a.location_ids, a.due_at, a.done_at from assignments a
-    where a.task_id = ${task.id} and a.withdrawn_at is null and ${inScope(orgId, 'a.user_id', scope)}`;
+    where a.task_id = ${task.id} and a.withdrawn_at is null and ${inScope(orgId, 'a.user_id', scope)}
+      and ${countsByItself('a', sql.lit(isPerLocation(task)))}`;
   if (!isPerLocation(task)) return sql`(${people})`;
-  return sql`(${people} and a.counted and a.location_ids = '{}'
-    union all select array[l.location_id], l.due_at, l.done_at from task_locations l
+  return sql`(${people} union all select array[l.location_id], l.due_at, l.done_at from task_locations l
     where l.task_id = ${task.id} and ${locationInScope(scope)})`;
 }
 
@@ -38,8 +42,12 @@ export const listLocationPaths = ({ db }, taskId, groupId) =>
         from task_locations where task_id = ${taskId} and (${groupId}::uuid is null or ${groupId} = any(path))`,
   );
 
-/** After assignments have changed in bulk. Deadlines may have too, so the next reminder is looked for again. */
+/** For the SET of a task whose deadlines may have changed. */
+export const lookForNextReminder = (now) =>
+  sql`next_reminder_at = case when remind_before_minutes is not null then ${now}::timestamptz end`;
+
+/** After assignments have changed in bulk. */
 export const recountTask = ({ db, orgId, now }, task) =>
   sql`update tasks set (assigned_count, done_count) = (select count(*), count(done_at) from ${units(orgId, task, ALL)} u),
-        next_reminder_at = case when remind_before_minutes is not null then ${now}::timestamptz end
+        ${lookForNextReminder(now)}
       where id = ${task.id}`.execute(db);

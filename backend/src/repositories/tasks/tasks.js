@@ -35,29 +35,18 @@ export const findReadableTask = (ctx, id, { lock } = {}) => find(ctx, id, { lock
 /** Whatever its audience: for jobs and hooks. */
 export const lockTask = (ctx, id) => find(ctx, id, { lock: true });
 
+/** Those of the tasks that are still running, locked in one order for all. */
+export const lockRunningTasks = (ctx, ids) =>
+  rowsOf(
+    ctx.db,
+    sql`select t.completion, t.due_at, t.due_local, t.auto_add, t.done_count, ${itemColumns(ctx)}
+        from tasks t join items i on i.id = t.id
+        where t.org_id = ${ctx.orgId} and t.id = ${anyOf(ids)} and t.status = 'sent'
+        order by t.id for no key update of t, i`,
+  );
+
 export const addToDoneCount = ({ db }, id, change) =>
   sql`update tasks set done_count = done_count + ${change} where id = ${id}`.execute(db);
-
-const idsOf = async (db, query) => (await rowsOf(db, query)).map(({ id }) => id);
-
-/** The running tasks that a change to these people may touch, in the order in which to lock them. */
-export const listTaskIdsTouching = ({ db, orgId }, userIds) =>
-  idsOf(
-    db,
-    sql`select a.task_id as id from assignments a join tasks t on t.id = a.task_id and t.status = 'sent'
-        where a.org_id = ${orgId} and a.user_id = ${anyOf(userIds)} and a.done_at is null and a.withdrawn_at is null
-        union select id from tasks where org_id = ${orgId} and status = 'sent' and auto_add
-        order by id`,
-  );
-
-/** Has the next round of scheduled work move the local deadlines that people still have to meet. */
-export const sweepLocalDeadlines = ({ db, orgId }) =>
-  idsOf(
-    db,
-    sql`update tasks set sweep = coalesce(sweep, 'update'), sweep_after = null
-        where org_id = ${orgId} and status = 'sent' and due_local is not null and done_count < assigned_count
-        returning id`,
-  );
 
 export const listRunningSeries = ({ db, orgId }) =>
   rowsOf(

@@ -1,13 +1,14 @@
 import { audienceOf } from '#domain/audiences.js';
 import { isPerLocation } from '#domain/tasks.js';
 import { settleAssignments } from '#repositories/tasks/locations.js';
-import * as placements from '#repositories/tasks/placements.js';
 import { recountTask } from '#repositories/tasks/progress.js';
+import * as reconciling from '#repositories/tasks/reconciling.js';
+import * as sweeps from '#repositories/tasks/sweeps.js';
 import { lockTask, updateTask } from '#repositories/tasks/tasks.js';
 import { holdRoster } from '../members/roster.js';
 import { inOrganization } from '../shared/context.js';
 import { announceItemChange, notify } from '../shared/notify.js';
-import { instantIn } from './calendar.js';
+import { withDeadlines } from './deadlines.js';
 
 // A sweep brings a task's assignments in line with its audience: 'send' makes them all, 'add' makes the missing ones,
 // and 'update' only moves those that exist. Each does the work of the next too. Callers hold the roster and the task.
@@ -15,48 +16,65 @@ const SWEEPS = ['send', 'add', 'update'];
 
 /** People in one transaction: few enough that other requests hardly wait for the embedded database. */
 export const PEOPLE_AT_ONCE = 2500;
+/** On PostgreSQL, only changes to the same task and to the roster wait for a sweep's transaction. */
+const PEOPLE_AT_ONCE_ON_POSTGRES = 10_000;
 
 export const notifyPeople = (ctx, taskId, userIds) =>
   notify(ctx, { kind: 'task', id: taskId, audience: audienceOf(userIds) });
 
-async function deadlinesOf(ctx, { dueAt, dueLocal }) {
-  if (!dueLocal) return { zones: [], dueAts: [], fallback: dueAt };
-  const { own, zones } = await placements.listTimeZones(ctx);
-  const [fallback, ...dueAts] = await Promise.all([own, ...zones].map((zone) => instantIn(zone, dueLocal)));
-  return { zones, dueAts, fallback };
+/**
+ * Has each `{ task, userIds, adds }` follow the roster for its people, or for a `range` of user ids. Those who are
+ * added hear of it, unless `quiet`. Returns the tasks in which any assignment changed.
+ */
+export async function reconcile(ctx, steps, { range, quiet } = {}) {
+  const options = { range, listsAdded: !quiet };
+  const changes = await reconciling.reconcileAssignments(ctx, await withDeadlines(ctx, steps), options);
+  const stepOf = new Map(steps.map((step) => [step.task.id, step]));
+  for (const { taskId, addedIds } of changes) {
+    const { task, userIds } = stepOf.get(taskId);
+    const settles = isPerLocation(task) && task.doneCount > 0;
+    const settled = new Set(settles ? await settleAssignments(ctx, taskId, range ?? { userIds }) : []);
+    const asked = addedIds.filter((id) => !settled.has(id));
+    if (asked.length) await notifyPeople(ctx, taskId, asked);
+  }
+  return changes.map(({ taskId }) => stepOf.get(taskId).task);
 }
 
-/** One step of a sweep, for the people in `who`. Returns whether any assignment changed. */
-export async function reconcile(ctx, task, who, kind) {
-  const { changed, addedIds } = await placements.reconcileAssignments(ctx, task, who, {
-    deadlines: await deadlinesOf(ctx, task),
-    adds: kind !== 'update',
-    listsAdded: kind === 'add',
-  });
-  const settles = changed > 0 && isPerLocation(task) && task.doneCount > 0;
-  const settled = new Set(settles ? await settleAssignments(ctx, task.id, who) : []);
-  const asked = addedIds.filter((id) => !settled.has(id));
-  if (asked.length) await notifyPeople(ctx, task.id, asked);
-  return changed > 0;
-}
+/** A send tells its whole audience at once, when it is through. */
+const sweepPeople = (ctx, task, kind, { userIds, range }) =>
+  reconcile(ctx, [{ task, userIds, adds: kind !== 'update' }], { range, quiet: kind === 'send' });
 
-export async function moveLocationDeadlines(ctx, task) {
-  await placements.moveLocationDeadlines(ctx, task.id, await deadlinesOf(ctx, task));
+/** `groupId` narrows it to the locations at or below that group. */
+export async function moveLocationDeadlines(ctx, tasks, groupId) {
+  const steps = tasks.map((task) => ({ task }));
+  await reconciling.moveLocationDeadlines(ctx, await withDeadlines(ctx, steps), groupId);
 }
 
 async function finishSweep(ctx, task, kind) {
-  if (kind !== 'send') await moveLocationDeadlines(ctx, task);
+  if (kind !== 'send') await moveLocationDeadlines(ctx, [task]);
   await recountTask(ctx, task);
   if (kind === 'send') await notify(ctx, { kind: 'task', id: task.id, audience: task.audience });
   announceItemChange(ctx, kind === 'send' ? { ...task, live: false } : task);
+}
+
+/** An update goes through the task's own people, and the other sweeps through the organization's. */
+async function nextPart(ctx, task) {
+  const after = task.sweepAfter;
+  const size = ctx.runtime.database.embedded ? PEOPLE_AT_ONCE : PEOPLE_AT_ONCE_ON_POSTGRES;
+  if (task.sweep === 'update') {
+    const userIds = await sweeps.listUndone(ctx, task, { after, limit: size });
+    return { userIds, upTo: userIds[size - 1] ?? null };
+  }
+  const upTo = await sweeps.findRangeEnd(ctx, after, size);
+  return { range: { after, upTo }, upTo };
 }
 
 async function sweepNextRange(ctx, id) {
   await holdRoster(ctx);
   const task = await lockTask(ctx, id);
   if (!task.sweep) return false;
-  const upTo = await placements.findRangeEnd(ctx, task.sweepAfter, PEOPLE_AT_ONCE);
-  await reconcile(ctx, task, { after: task.sweepAfter, upTo }, task.sweep);
+  const { upTo, ...people } = await nextPart(ctx, task);
+  await sweepPeople(ctx, task, task.sweep, people);
   await updateTask(ctx, id, { sweep: upTo && task.sweep, sweepAfter: upTo });
   if (!upTo) await finishSweep(ctx, task, task.sweep);
   return Boolean(upTo);
@@ -69,9 +87,9 @@ export async function continueSweep(runtime, { orgId, id }, actor) {
 
 /** A few people are dealt with in this transaction; many right after it, before the reply leaves. */
 export async function sweep(ctx, task, kind) {
-  const userIds = await placements.listConcerned(ctx, task, kind, PEOPLE_AT_ONCE + 1);
+  const userIds = await sweeps.listConcerned(ctx, task, kind, PEOPLE_AT_ONCE + 1);
   if (userIds.length <= PEOPLE_AT_ONCE) {
-    await reconcile(ctx, task, { userIds }, kind);
+    await sweepPeople(ctx, task, kind, { userIds });
     if (!task.sweep) return finishSweep(ctx, task, kind);
   }
   const widest = SWEEPS.find((candidate) => candidate === kind || candidate === task.sweep);

@@ -24,7 +24,7 @@ async function reopenForLocation(ctx, task, candidates, event) {
   const [location] = candidates;
   await insertEvent(ctx, { ...event, locationId: location.locationId, userId: location.answeredBy[0] });
   const userIds = await reopenLocation(ctx, location, event.reason);
-  await moveLocationDeadlines(ctx, task);
+  await moveLocationDeadlines(ctx, [task]);
   return userIds;
 }
 
@@ -57,7 +57,7 @@ export async function reopen(ctx, id, userId, { reason, locationId }) {
     : reopenForPerson(ctx, assignment, event));
 
   // Completed work had stopped following the roster and the deadline.
-  await reconcile(ctx, task, { userIds }, 'update');
+  await reconcile(ctx, [{ task, userIds, adds: false }]);
   await recountTask(ctx, task);
   await audit(ctx, 'task.reopened', id, { userId });
   await notifyPeople(ctx, id, await listUnfinished(ctx, id, userIds));
