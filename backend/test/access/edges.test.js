@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { followUpScope } from '#policies/items.js';
 import { loadLink } from '#policies/links.js';
+import { findFormDetails } from '#repositories/forms/forms.js';
+import { loadActor } from '#services/shared/callers.js';
 import { inOrganization } from '#services/shared/context.js';
+import { picture } from '#testing/pictures.js';
 import { useServer } from '#testing/server.js';
 import { addChain, addForm, done, respond, titlesOf } from '../tasks/chain.js';
 
@@ -103,6 +106,16 @@ describe('a manager of one store', () => {
       await assert.rejects(local.get(`/responses/${id}`), { status: 404 });
   });
 
+  it("does not even have the responses to another's form counted", async () => {
+    const { id } = await addForm(lead);
+    const countFor = (person) =>
+      inOrganization(server.runtime, org.id, async (ctx) => {
+        const actor = await loadActor(ctx, person.id);
+        return (await findFormDetails({ ...ctx, actor }, id)).responseCount;
+      });
+    assert.deepEqual([await countFor(lead), await countFor(local)], [0, null]);
+  });
+
   it("gets no languages of another's article, and none of their drafts", async () => {
     await org.admin.patch('/organization', { readTracking: 'named' });
     const article = { title: 'Policy', audience: to(germany) };
@@ -132,6 +145,18 @@ describe('an owner outside the audience', () => {
 });
 
 describe('a partner', () => {
+  it('finds no comment that it cannot see, not even to be told that it is not its own', async () => {
+    const post = await lead.post('/posts', { text: 'Hello', audience: to(hamburg, contractor) });
+    const { id } = await mia.post(`/posts/${post.id}/comments`, { text: 'Staff talk' });
+    await assert.rejects(partner.delete(`/posts/${post.id}/comments/${id}`), { status: 404 });
+  });
+
+  it('gets no picture of someone who only writes for others', async () => {
+    const { avatarUrl } = await ines.upload('me.png', await picture(), 'image/png', '/me/avatar', 'PUT');
+    await ines.post('/posts', { text: 'Olá', audience: to(porto) });
+    await assert.rejects(partner.get(avatarUrl), { status: 404 });
+  });
+
   it('gets no headcount of its own group', async () => {
     const [group] = (await partner.get('/groups')).items;
     assert.deepEqual(keysAmong(group, 'name', 'memberCount'), ['name']);
