@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { loadConfig } from '#core/config.js';
 import { runCrewline } from '#testing/processes.js';
@@ -49,6 +49,15 @@ test('every setting that is read is documented', () => {
   assert.ok(read.has('DATA_DIR'));
   assert.deepEqual(
     [...read].filter((name) => !page.includes(`\`${name}\``)),
+    [],
+  );
+});
+
+test('every test that the privacy page names exists', () => {
+  const page = readFileSync(new URL('../../../docs/privacy.md', import.meta.url), 'utf8');
+  const named = page.match(/\w+\/[\w/]+\.test\.js/g);
+  assert.deepEqual(
+    named.filter((path) => !existsSync(new URL(`../${path}`, import.meta.url))),
     [],
   );
 });

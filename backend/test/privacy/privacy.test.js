@@ -115,6 +115,17 @@ it("exports a person's own data and files from every organization, and nobody el
     assert.ok(!everything.includes(foreign), foreign);
 });
 
+it('lets a person correct their name, for every organization at once', async () => {
+  const [shop, clinic] = [await server.addOrganization(), await server.addOrganization()];
+  const mia = await shop.addPerson('Mia Mayer');
+  await clinic.addPerson('Mia Mayer', { email: mia.email });
+  await mia.patch('/me', { displayName: 'Mia Meyer' });
+  for (const { admin } of [shop, clinic]) {
+    const { items } = await admin.get('/members');
+    assert.equal(items.find(({ userId }) => userId === mia.id).displayName, 'Mia Meyer');
+  }
+});
+
 describe('deleting an account', () => {
   it('leaves name and address in no table, file or mail, and the content to a former member', async () => {
     const { org, host, person, post, signature } = await addBusyPerson('Zebulon');
