@@ -6,13 +6,6 @@ import { listGroupTree } from '#repositories/members/groups.js';
 import { listAdminIds } from '#repositories/members/memberships.js';
 import { createGroupFinder } from './groupNames.js';
 
-const ROWS_PER_STATEMENT = 2000;
-
-export function* chunksOf(rows) {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT)
-    yield rows.slice(start, start + ROWS_PER_STATEMENT);
-}
-
 const sameSet = (a, b) => a.length === b.length && a.every((id) => b.includes(id));
 
 /** A blank cell changes nothing. HR does not know who is a partner's contact, so staff keep their partner groups. */
@@ -48,18 +41,12 @@ async function checkAdminRemains(ctx, rows) {
 export async function planImport(ctx, people, { newGroupKind }) {
   const groups = await listGroupTree(ctx, null);
   const finder = createGroupFinder(groups, newGroupKind);
-  const rows = [];
-  for (const chunk of chunksOf(people)) {
-    const addressed = await listAddressed(
-      ctx,
-      chunk.map(({ email }) => email),
-    );
-    const knownBy = new Map(addressed.map((known) => [known.email, known]));
-    for (const person of chunk) {
-      const known = knownBy.get(person.email);
-      rows.push({ ...person, known, role: person.role ?? known?.role ?? 'member' });
-    }
-  }
+  const emails = people.map(({ email }) => email);
+  const knownBy = new Map((await listAddressed(ctx, emails)).map((known) => [known.email, known]));
+  const rows = people.map((person) => {
+    const known = knownBy.get(person.email);
+    return { ...person, known, role: person.role ?? known?.role ?? 'member' };
+  });
 
   const problems = await checkAdminRemains(ctx, rows);
   const max = GROUP_LIMITS.perOrganization;

@@ -10,10 +10,16 @@ import { announceMemberChange } from '../members/members.js';
 import { lockRoster, rosterChanged } from '../members/roster.js';
 import { audit } from '../shared/audit.js';
 import { announceChange } from '../shared/notify.js';
-import { chunksOf, planImport } from './plan.js';
+import { planImport } from './plan.js';
 import { readStaffList } from './reading.js';
 
 const ACTIONS = ['invite', 'change', 'none', 'skip'];
+const ROWS_PER_STATEMENT = 2000;
+
+function* chunksOf(rows) {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT)
+    yield rows.slice(start, start + ROWS_PER_STATEMENT);
+}
 
 const wordingOf = (actor) => wordingFor(actor.language, actor.organization.defaultLanguage);
 
