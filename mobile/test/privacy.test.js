@@ -8,8 +8,6 @@ import { formatDateTime } from '@/i18n/format';
 
 import { fill, press, renderApp, world } from './support/app';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
 let org;
 beforeEach(async () => {
   org = await world.addOrganization();

@@ -13,14 +13,6 @@ import { defineBackgroundRefresh } from '@/platform/push/backgroundRefresh';
 import { renderApp, world } from '../support/app';
 import { device } from '../support/device';
 
-jest.mock('expo-haptics', () => ({
-  NotificationFeedbackType: { Success: 'success', Error: 'error' },
-  notificationAsync: jest.fn(),
-  selectionAsync: jest.fn(),
-}));
-
-afterEach(() => jest.restoreAllMocks());
-
 test("tokens fit the secure store's 2,048 bytes, stay on this device, and are stored nowhere else", async () => {
   const write = jest.spyOn(SecureStore, 'setItemAsync');
   const { admin } = await world.addOrganization();
@@ -51,9 +43,10 @@ test('a link to an item opens it in the running app', async () => {
 
 test("reachability asks the app's own server, and again on coming back to the front", () => {
   const [configure, refresh] = [jest.spyOn(NetInfo, 'configure'), jest.spyOn(NetInfo, 'refresh')];
-  const listen = jest.spyOn(AppState, 'addEventListener').mockReturnValue({ remove() {} });
+  const listen = jest.spyOn(AppState, 'addEventListener').mockReturnValueOnce({ remove() {} });
   const stop = watchReachability('https://crewline.example', () => {});
   expect(configure.mock.lastCall[0].reachabilityUrl).toBe('https://crewline.example/health');
+  refresh.mockClear();
   for (const state of ['background', 'active']) listen.mock.lastCall[1](state);
   expect(refresh).toHaveBeenCalledTimes(1);
   stop();
@@ -67,7 +60,7 @@ test('a background refresh tells the system whether it worked', async () => {
 
 test('haptics use the system’s patterns, and a device without a motor is no error', async () => {
   for (const buzz of [Haptics.notificationAsync, Haptics.selectionAsync])
-    buzz.mockRejectedValue(new Error('No motor'));
+    buzz.mockClear().mockRejectedValue(new Error('No motor'));
   expect([haptics.success(), haptics.error(), haptics.tick()]).toEqual([undefined, undefined, undefined]);
   expect(Haptics.notificationAsync.mock.calls).toEqual([['success'], ['error']]);
   expect(Haptics.selectionAsync).toHaveBeenCalledTimes(1);

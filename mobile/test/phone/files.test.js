@@ -22,7 +22,6 @@ import { store } from '@/redux/store';
 import { renderApp, serverUrl, world } from '../support/app';
 import { deviceFile, PhoneFormData } from '../support/media';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('whatwg-fetch', () => jest.requireActual('whatwg-fetch'));
 jest.unmock('react-native-signature-canvas');
 
@@ -117,11 +116,8 @@ test("the PDF viewer reads the device's copy, needs no credentials, and reports 
 
 test('the signature pad gives a file for what its page sends, and fails if the page has lost the strokes', async () => {
   const [pad, onDraw] = [createRef(), jest.fn()];
-  render(<SignaturePad ref={pad} label="Sign here" onDraw={onDraw} />);
-  jest
-    .spyOn(console, 'error')
-    .mockImplementationOnce(() => {})
-    .mockImplementationOnce(() => {});
+  const createNodeMock = () => ({ injectJavaScript() {} });
+  render(<SignaturePad ref={pad} label="Sign here" onDraw={onDraw} />, { createNodeMock });
   const post = (data) =>
     act(() => screen.getByLabelText('Sign here').props.onMessage({ nativeEvent: { data } }));
 

@@ -26,6 +26,12 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 'success', Failed: 'failed' },
 }));
 jest.mock('@/platform/presenting', () => ({ letModalsClose: async () => {}, useMayPresent: () => true }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: { Success: 'success', Error: 'error' },
+  notificationAsync: jest.fn(async () => {}),
+  selectionAsync: jest.fn(async () => {}),
+}));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
