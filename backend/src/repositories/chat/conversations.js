@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
-import { isActive, personJson, personOf } from '../members/people.js';
+import { CHAT_LIMITS } from '#domain/schemas/chat.js';
+import { isActive, personJson } from '../members/people.js';
 import { andIf, firstOf, rowsOf } from '../shared/sql.js';
-import { participantIds, unreadMessages } from './participants.js';
+import { unreadMessages } from './participants.js';
 
 const PREVIEW_LENGTH = 140;
 
@@ -16,30 +17,38 @@ export async function insertConversation({ db, orgId, now }, { id, title, pair }
   return row.id;
 }
 
-const otherSeats = sql`participants other join memberships m using (org_id, user_id)
-  where other.conversation_id = p.id and other.user_id <> p.user_id`;
+/** The people in the conversation aliased `p`, in one pass. A direct one keeps the name of whoever left. */
+const seats = ({ orgId, now }, othersLimit) => sql`(
+  select array_agg(user_id order by user_id) filter (where not has_left) as member_ids,
+    bool_or(is_other and present and role = 'partner') as has_partners,
+    (array_agg(json_build_object('person', person, 'readSeq', read_seq, 'present', present)
+      order by present desc, sort_name, user_id) filter (where is_other and (not has_left or p.pair is not null))
+    )[:${othersLimit}::integer] as others,
+    (array_agg(person) filter (where user_id = latest.sender_id))[1] as sender
+  from (
+    select seat.user_id, seat.has_left, seat.read_seq, seat.user_id <> p.user_id as is_other, m.*
+    from participants seat, lateral (
+      select m.role, m.sort_name, not seat.has_left and ${isActive(now)} as present,
+        case when seat.user_id <> p.user_id or seat.user_id = latest.sender_id then ${personJson(now)} end as person
+      from memberships m where m.org_id = ${orgId} and m.user_id = seat.user_id offset 0) m
+    where seat.conversation_id = p.id) seated)`;
 
-/** The conversations that the actor is in, as the actor sees them. A direct one keeps the name of whoever left. */
-const seenByActor = (ctx, { where, limit = 1, othersLimit = null }) => sql`
+/** The conversations that the actor is in, as the actor sees them. */
+const seenByActor = (ctx, { where, limit = 1, othersLimit = CHAT_LIMITS.others }) => sql`
   select p.id, p.org_id, p.title, p.pair is not null as direct, p.last_seq, p.last_message_at, p.read_seq,
-    ${participantIds(sql.ref('p.id'))} as member_ids,
-    (select count(*) from ${unreadMessages}) as unread_count,
-    exists (select from ${otherSeats} and not other.has_left and m.role = 'partner' and ${isActive(ctx.now)})
-      as has_partners,
-    (select coalesce(json_agg(seat), '[]') from (
-      select ${personJson(ctx.now)} as person, other.read_seq as "readSeq",
-        not other.has_left and ${isActive(ctx.now)} as present
-      from ${otherSeats} and (not other.has_left or p.pair is not null)
-      order by present desc, m.sort_name, m.user_id limit ${othersLimit}) seat) as others,
-    (select json_build_object('sender', ${personOf(ctx, 'latest.sender_id')},
-        'text', left(latest.text, ${sql.lit(PREVIEW_LENGTH)}),
-        'attachmentCount', jsonb_array_length(latest.attachments), 'deleted', latest.deleted_at is not null)
-      from messages latest where latest.conversation_id = p.id and latest.seq = p.last_seq) as last_message
+    seats.member_ids, seats.has_partners, coalesce(to_json(seats.others), '[]') as others,
+    case when p.read_seq < p.last_seq then (select count(*) from ${unreadMessages}) else 0 end as unread_count,
+    case when latest.sender_id is not null then json_build_object('sender', seats.sender,
+      'text', left(latest.text, ${sql.lit(PREVIEW_LENGTH)}),
+      'attachmentCount', jsonb_array_length(latest.attachments), 'deleted', latest.deleted_at is not null)
+    end as last_message
   from (
     select c.*, mine.conversation_id, mine.user_id, mine.read_seq
     from participants mine join conversations c on c.id = mine.conversation_id
     where mine.org_id = ${ctx.orgId} and mine.user_id = ${ctx.actor.userId} and not mine.has_left ${where}
     order by c.last_message_at desc, c.id desc limit ${limit}) p
+    left join lateral (select * from messages where conversation_id = p.id and seq = p.last_seq offset 0) latest on true,
+    lateral ${seats(ctx, othersLimit)} seats
   order by p.last_message_at desc, p.id desc`;
 
 export const findOwnConversation = (ctx, id) =>
