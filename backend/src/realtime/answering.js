@@ -7,7 +7,8 @@ import { asCaller } from '#services/shared/callers.js';
 
 /**
  * Every file in events/ exports an array of `{ event, access, body, readOnly, run(ctx, body, socket) }`, which are
- * checked and run like routes. With `transaction: false`, `ctx` is only `{ runtime, keeper }`.
+ * checked and run like routes. With `transaction: false`, `ctx` is only `{ runtime, keeper }`. `byIdAlone(payload)`
+ * gives the option of that name to `asCaller`.
  */
 export const loadEvents = () => collectFolder(new URL('events/', import.meta.url));
 
@@ -41,9 +42,10 @@ export async function createAnswering(runtime, keeper) {
     return definitions.get(event);
   }
 
-  function perform({ access, body, readOnly, transaction = true, run }, socket, caller, payload) {
+  function perform({ access, body, readOnly, byIdAlone, transaction = true, run }, socket, caller, payload) {
     const work = (ctx) => run(ctx, validate(body, payload), socket);
-    return transaction ? asCaller(runtime, caller, access, work, { readOnly }) : work({ runtime, keeper });
+    if (!transaction) return work({ runtime, keeper });
+    return asCaller(runtime, caller, access, work, { readOnly, byIdAlone: byIdAlone?.(payload) });
   }
 
   return function answerEvents(socket) {

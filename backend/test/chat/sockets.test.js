@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
 import { LIMITS } from '#domain/limits.js';
+import { updateMembership } from '#repositories/members/memberships.js';
+import { inOrganization } from '#services/shared/context.js';
 import { useServer } from '#testing/server.js';
 import { connectSocket } from '#testing/socket.js';
 
@@ -103,4 +105,23 @@ test('people who connect at the same moment each get their own access', async ()
     await Promise.all(attempts.map(outcomeOf)),
     crowd.map(([, outcome]) => outcome),
   );
+});
+
+test('a message from a socket that has not yet heard of its loss of access is stored and shown nowhere', async () => {
+  const late = await org.addPerson('Lea');
+  const { id } = await late.post('/conversations', { memberIds: [ben.id] });
+  const [sender, receiver] = [await late.connect(), await ben.connect()];
+  // Past the service, which would have the socket disconnected.
+  await inOrganization(server.runtime, org.id, (ctx) =>
+    updateMembership(ctx, late.id, { status: 'deactivated' }),
+  );
+
+  for (const text of ['Too late', '']) {
+    const { error } = await sender.emitWithAck('message:send', { conversationId: id, text });
+    assert.equal(error.code, 'NO_ACTIVE_MEMBERSHIP');
+  }
+  await receiver.settled();
+  assert.deepEqual(receiver.events, []);
+  assert.equal((await ben.get(`/conversations/${id}`)).lastSeq, 0);
+  assert.deepEqual((await ben.get(`/conversations/${id}/messages`)).items, []);
 });

@@ -38,7 +38,8 @@ export async function sendMessage(ctx, { conversationId, clientId, ...sent }) {
   }
 
   const userIds = othersThanActor(ctx, memberIds);
-  emitInside(ctx, memberIds, 'message:new', message);
+  // The sender last, as the one who is not waiting for it.
+  emitInside(ctx, [...userIds, ctx.actor.userId], 'message:new', message);
   emitOutside(ctx, userIds, 'inbox:new', conversationId);
   const audience = audienceOf(userIds);
   await callHooks(ctx, 'notified', { kind: 'conversation', id: conversationId, audience });

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { isPartner } from '#domain/roles.js';
 import { ID_PATTERN } from '#domain/schemas/common.js';
 import { Refusal } from '#core/errors.js';
@@ -37,22 +38,41 @@ function noteActivity({ runtime, orgId, now, afterCommit }, { userId, lastActive
   );
 }
 
+async function checkMember(ctx, caller, access) {
+  const membership = await findSessionMembership(ctx, caller.identity);
+  if (!membership) throw new Refusal('NOT_SIGNED_IN');
+  if (!membership.role) throw new Refusal('NO_ACTIVE_MEMBERSHIP');
+  const actor = toActor(membership);
+  caller.languages = [actor.language, actor.organization.defaultLanguage];
+  requireAccess(actor, access);
+  if (isPartner(actor.role)) noteActivity(ctx, membership);
+  return actor;
+}
+
+/** Sends the work's statements behind the check's without waiting for its answer. A refusal rolls the work back. */
+async function workBesideCheck(ctx, { identity }, check, work) {
+  // The pause lets the check leave first, so that the database is on it while the work is prepared.
+  const working = setImmediate().then(() => work({ ...ctx, actor: { userId: identity.userId } }));
+  const outcomes = await Promise.allSettled([check, working]);
+  for (const { status, reason } of outcomes) if (status === 'rejected') throw reason;
+  return working;
+}
+
 function asMember(runtime, caller, access, work, options) {
   if (!ID_PATTERN.test(caller.orgId)) throw new Refusal('NO_ACTIVE_MEMBERSHIP');
   const authorized = async (ctx) => {
-    const membership = await findSessionMembership(ctx, caller.identity);
-    if (!membership) throw new Refusal('NOT_SIGNED_IN');
-    if (!membership.role) throw new Refusal('NO_ACTIVE_MEMBERSHIP');
-    const actor = toActor(membership);
-    caller.languages = [actor.language, actor.organization.defaultLanguage];
-    requireAccess(actor, access);
-    if (isPartner(actor.role)) noteActivity(ctx, membership);
-    return work({ ...ctx, actor });
+    const check = checkMember(ctx, caller, access);
+    return options?.byIdAlone
+      ? workBesideCheck(ctx, caller, check, work)
+      : work({ ...ctx, actor: await check });
   };
   return inOrganization(runtime, caller.orgId, authorized, options);
 }
 
-/** Runs `work` in a transaction, once the caller's sign-in, membership and role have been checked in it. */
+/**
+ * Runs `work` in a transaction, once the caller's sign-in, membership and role have been checked in it. `byIdAlone`
+ * saves a round trip for work that needs no more of the actor than `userId`, and does nothing outside the transaction.
+ */
 export async function asCaller(runtime, caller, access, work, options) {
   if (access === 'public') return acrossOrganizations(runtime, work, options);
   const authorize = access === 'user' || access === 'operator' ? asUser : asMember;
