@@ -1,54 +1,102 @@
 import assert from 'node:assert/strict';
 import { linkGroups } from '#testing/links.js';
-import { fill, press, screenshot, see, seeNo, test, useApp } from './support/index.js';
+import { assertAccessible, fill, press, screenshot, see, seeNo, test, useApp } from './support/index.js';
 
 const { server, open } = await useApp();
 const visit = (page, path) => page.goto(server.url + path);
 
-test('a contractor is linked to two clients, works for both, and loses both at once', async () => {
-  const [shop, rival, cleaners] = await Promise.all(
-    ['Shop', 'Rival', 'Cleaners'].map((name) => server.addOrganization(name)),
-  );
-  const crew = await cleaners.addGroup('Crew');
-  const cleo = await cleaners.addPerson('Cleo', { groupIds: [crew.id] });
-  const [atShop, atRival] = await Promise.all(
-    [shop, rival].map((org) => org.addGroup('Cleaning', { kind: 'partner' })),
-  );
-  await linkGroups(rival, atRival, cleaners, crew);
+const pageText = (page) => page.evaluate(() => document.body.textContent);
 
-  const host = await open(shop.admin, { size: 'desk' });
+/** The two admins link the crew through their screens, passing the code between them. */
+async function linkOnScreen(host, guest) {
   await visit(host, '/admin/links/offer');
-  await host.getByRole('button', { name: /^Partner group/ }).click();
-  await host.getByRole('radio', { name: /^Cleaning/ }).click();
+  await press(host, /^Partner group/);
+  await press(host, /^Cleaning/, 'radio');
   await press(host, 'Make a code');
-  const code = await host.getByText(/^(\w{5}-){3}\w{5}$/).textContent();
+  await press(host, 'Copy the code');
+  const code = await host.evaluate(() => navigator.clipboard.readText());
+  await assertAccessible(host);
 
-  const guest = await open(cleaners.admin);
   await visit(guest, '/admin/links/accept');
   await fill(guest, 'Link code', code);
   await press(guest, 'Continue');
-  await guest.getByRole('button', { name: /^Your group/ }).click();
-  await guest.getByRole('radio', { name: /^Crew/ }).click();
+  await press(guest, /^Your group/);
+  await press(guest, /^Crew/, 'radio');
   await screenshot(guest, 'link-accept');
   await press(guest, 'Link the group');
   await see(guest, /Linked with/);
+}
 
-  await shop.admin.post('/tasks', { title: 'Mop aisle 4', audience: { groupIds: [atShop.id] } });
-  await rival.admin.post('/tasks', { title: 'Wipe the tills', audience: { groupIds: [atRival.id] } });
-  await visit(host, `/admin/partners/${cleo.id}`);
-  await see(host, /Through the link with .?Cleaners/);
+/** A client with a partner group, a member of its own, and a rival contractor's worker. */
+async function addClient(name) {
+  const client = await server.addOrganization(name);
+  const [cleaning, security] = await Promise.all(
+    ['Cleaning', 'Security'].map((group) => client.addGroup(group, { kind: 'partner' })),
+  );
+  await client.addPerson('Stella Staff');
+  await client.addPerson('Rita Rival', { role: 'partner', groupIds: [security.id] });
+  return { ...client, cleaning, security };
+}
+
+async function giveWork({ admin, name, cleaning, security }) {
+  const audience = { groupIds: [cleaning.id] };
+  await admin.post('/news', { title: `Keys at ${name}`, status: 'published', audience });
+  await admin.post('/news', { title: 'Staff only', status: 'published', audience: { allOrg: true } });
+  await admin.post('/tasks', { title: 'Guards only', audience: { groupIds: [security.id] } });
+  return admin.post('/tasks', { title: `Mop at ${name}`, audience });
+}
+
+test('a contractor works for three clients, two of them competitors, and one removal ends access at all', async () => {
+  const clients = await Promise.all(['Northwind', 'Southwind', 'Riverside Clinic'].map(addClient));
+  const [northwind, ...others] = clients;
+  const cleaners = await server.addOrganization('Brightway');
+  const crew = await cleaners.addGroup('Crew');
+  const cleo = await cleaners.addPerson('Cleo', { groupIds: [crew.id] });
+  const [host, guest] = await Promise.all([
+    open(northwind.admin, { size: 'desk', permissions: ['notifications', 'clipboard-read'] }),
+    open(cleaners.admin),
+  ]);
+  await linkOnScreen(host, guest);
+  for (const client of others) await linkGroups(client, client.cleaning, cleaners, crew);
+  const [task] = await Promise.all(clients.map(giveWork));
+
+  // Each client's work in one list, and within a client nothing of its staff or of other contractors.
+  const cleaner = await open(cleo, { path: '/my-work' });
+  for (const { name } of clients)
+    await Promise.all([`Mop at ${name}`, `Keys at ${name}`].map((title) => see(cleaner, title)));
+  assert.doesNotMatch(await pageText(cleaner), /Staff only|Guards only/);
+  await press(cleaner, /^Mop at Northwind/);
+  await press(cleaner, 'Mark done');
+  await visit(host, `/tasks/${task.id}/progress`);
+  await see(host, '1/1');
+  await visit(cleaner, '/chat/new');
+  await see(cleaner, /has not added a contact/);
+
+  // No client learns of another.
+  for (const [path, sign] of [
+    ['/admin/links', 'Brightway'],
+    [`/admin/partners/${cleo.id}`, /Through the link with .?Brightway/],
+  ]) {
+    await visit(host, path);
+    await see(host, sign);
+    assert.doesNotMatch(await pageText(host), /Southwind|Riverside/);
+    await assertAccessible(host);
+  }
   await screenshot(host, 'access-review');
-  await visit(host, `/admin/links/${(await shop.admin.get('/links')).items[0].id}`);
-  await see(host, /Cleo/);
-  await screenshot(host, 'link');
 
-  const cleaner = await open(cleo);
-  await cleaner.getByRole('button', { name: /^My work/ }).click();
-  await see(cleaner, 'Mop aisle 4');
-  await see(cleaner, 'Wipe the tills');
-  await cleaners.admin.patch(`/members/${cleo.id}`, { groupIds: [] });
-  await seeNo(cleaner, 'Mop aisle 4');
-  await seeNo(cleaner, 'Wipe the tills');
+  await visit(cleaner, '/my-work');
+  await see(cleaner, 'Keys at Southwind');
+  await visit(guest, `/admin/members/${cleo.id}`);
+  await press(guest, /^Remove .?Crew/);
+  await press(guest, 'Save');
+  await see(guest, 'Saved');
+  for (const { id } of clients) await assert.rejects(cleo.inOrg(id).get('/tasks'), { status: 403 });
+  await see(cleaner, /^Your access to .* has ended/);
+  await cleaner.getByRole('button', { name: /^Switch organization: .?Brightway/ }).waitFor();
+  await cleaner.waitForFunction(
+    () => !/(Mop|Keys) at/.test(document.body.textContent + JSON.stringify(localStorage)),
+  );
+  await seeNo(host, /Through the link with/);
 });
 
 test('an admin imports a staff list in a Windows code page, and finds it in the audit log', async () => {
