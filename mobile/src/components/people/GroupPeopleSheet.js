@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { isPartner } from '#domain/roles.js';
 import { useChangeGroupsOf, useMembers } from '@/api/members';
-import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
-import { ExternalMark } from '@/components/ExternalMark';
-import { SearchField } from '@/components/fields/SearchField';
-import { OptionRow } from '@/components/OptionRow';
-import { QueryList } from '@/components/query/QueryList';
-import { Sheet } from '@/components/Sheet';
 import { useSearch } from '@/hooks/useSearch';
 import { toggled } from '@/utils/toggled';
+import { Avatar } from '../Avatar';
+import { Button } from '../Button';
+import { ExternalMark } from '../ExternalMark';
+import { SearchField } from '../fields/SearchField';
+import { OptionRow } from '../OptionRow';
+import { QueryList } from '../query/QueryList';
+import { Sheet } from '../Sheet';
 
 /** Puts people into a group and takes them out, one tick each. Mount it to show it. */
 export function GroupPeopleSheet({ group, onClose }) {
