@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useChangeGroup } from '@/api/groups';
 import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
 import { confirm } from '@/utils/confirm';
-import { GroupPeopleSheet } from './GroupPeopleSheet';
+import { GroupPeopleSheet } from '@/components/people/GroupPeopleSheet';
 
 export function GroupActions({ group }) {
   const { id, name, kind, archived, memberCount } = group;
