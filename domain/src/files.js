@@ -1,4 +1,4 @@
-import { ID_PATTERN } from './schemas/common.js';
+import { ID_PATTERN } from './ids.js';
 
 const FILES_PATH = '/api/v1/files/';
 

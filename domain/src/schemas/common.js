@@ -1,10 +1,9 @@
+import { ID_PATTERN } from '../ids.js';
 import { canonicalLanguage } from '../languages.js';
 import { DEFAULT_PAGE_SIZE, LIMITS } from '../limits.js';
 import { normalizeEmail } from '../text.js';
 import { problem, yup } from '../validation.js';
 
-// yup's own uuid() refuses version 7.
-export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const INSTANT_PATTERN = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 // PostgreSQL cannot store a NUL or half of a surrogate pair.
 const UNSTORABLE = /\0|\p{Surrogate}/u;

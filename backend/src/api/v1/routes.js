@@ -1,5 +1,5 @@
 import contentDisposition from 'content-disposition';
-import { ID_PATTERN } from '#domain/schemas/common.js';
+import { ID_PATTERN } from '#domain/ids.js';
 import { Download } from '#core/download.js';
 import { successEnvelope } from '#core/envelope.js';
 import { notFound } from '#core/errors.js';

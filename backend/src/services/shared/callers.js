@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { isPartner } from '#domain/roles.js';
-import { ID_PATTERN } from '#domain/schemas/common.js';
+import { ID_PATTERN } from '#domain/ids.js';
 import { Refusal } from '#core/errors.js';
 import { requireAccess, requireOperator, toActor } from '#policies/actors.js';
 import { findSessionUser } from '#repositories/accounts/sessions.js';
