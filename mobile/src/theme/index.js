@@ -1,14 +1,6 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { MD3DarkTheme } from 'react-native-paper';
+// Paper's Babel plugin does not know this export, and would take the whole library for it.
+import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes/v3/DarkTheme';
 import { colors, fonts } from './tokens';
-
-export const fontFiles = {
-  [fonts.regular]: Inter_400Regular,
-  [fonts.semibold]: Inter_600SemiBold,
-  [fonts.bold]: Inter_700Bold,
-};
 
 export const paperTheme = {
   ...MD3DarkTheme,
