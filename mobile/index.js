@@ -1,4 +1,5 @@
 import '@/i18n/polyfills';
+import '@/platform/sharedChunks';
 import './global.css';
 import { registerRootComponent } from 'expo';
 import App from '@/root/App';

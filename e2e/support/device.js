@@ -2,12 +2,16 @@ const VIEWPORTS = { phone: { width: 390, height: 844 }, desk: { width: 1280, hei
 const WAIT_MS = 20_000;
 
 /** What a browser holds after that person has signed in on it. */
-async function signedInState(server, person) {
+async function signedInState(server, person, memberships = null) {
   const { refreshToken, user } = await server.stranger.post('/auth/sign-in', {
     email: person.email,
     password: person.password,
   });
-  const session = { user: JSON.stringify(user), activeOrgId: JSON.stringify(person.orgId ?? null) };
+  const session = {
+    user: JSON.stringify(user),
+    activeOrgId: JSON.stringify(person.orgId ?? null),
+    memberships: JSON.stringify(memberships),
+  };
   const stored = {
     'crewline.credentials': { serverUrl: server.url, userId: user.id },
     'persist:session': session,
@@ -27,12 +31,13 @@ async function signedInState(server, person) {
 
 /**
  * A page in a browser context of its own: as a `person` of the world, or signed out with null.
- * Options: `path` (or a whole link), `size` ('phone' or 'desk'), `language`, and those of a Playwright context.
+ * Options: `path` (or a whole link), `size` ('phone' or 'desk'), `language`, the `memberships` that the
+ * device remembers, and those of a Playwright context.
  */
 export async function openDevice(
   { server, browser, onError },
   person,
-  { path = '/', size = 'phone', language, ...options } = {},
+  { path = '/', size = 'phone', language, memberships, ...options } = {},
 ) {
   if (person && language) await person.patch('/me', { language });
   const context = await browser.newContext({
@@ -45,7 +50,7 @@ export async function openDevice(
     serviceWorkers: 'block',
     // Headless Chromium denies them otherwise, and every screen would carry the banner about that.
     permissions: ['notifications'],
-    storageState: person ? await signedInState(server, person) : undefined,
+    storageState: person ? await signedInState(server, person, memberships) : undefined,
     ...options,
   });
   context.setDefaultTimeout(WAIT_MS);

@@ -21,8 +21,13 @@ export const fill = (page, label, text) =>
 /** A tab's name also tells its count, so only its start is matched. */
 export const openTab = (page, name) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 
-/** Airplane mode, which also drops the socket. */
-export const setOnline = (page, isOnline) => page.context().setOffline(!isOnline);
+/** Airplane mode, which also drops the socket. It first lets a signed-in app finish loading. */
+export async function setOnline(page, isOnline) {
+  const hasLoaded = () =>
+    !localStorage['crewline.credentials'] || performance.getEntriesByName('screens prefetched').length;
+  if (!isOnline) await page.waitForFunction(hasLoaded);
+  await page.context().setOffline(!isOnline);
+}
 
 /** Writes e2e/screenshots/<name>.png. */
 export async function screenshot(page, name) {

@@ -1,4 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { setOnline } from '../support/page.js';
 
 const DATA = /\/api\/v1\/(?!auth\/|me\/memberships)/;
 const FAILURE = { success: false, message: '', error: { code: 'SERVER_ERROR', details: {} } };
@@ -17,7 +18,7 @@ export const STATES = {
   loading: arriveWith(() => {}, 600),
   error: arriveWith((route) => route.fulfill({ status: 400, json: FAILURE }), 900),
   async offline(page, go) {
-    await page.context().setOffline(true);
+    await setOnline(page, false);
     await go();
     await delay(600);
   },

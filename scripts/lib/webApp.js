@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { listFiles } from './files.js';
 import { expo, MOBILE, ROOT, say, TO_STDERR } from './run.js';
+import { splitSharedChunk } from './sharedChunk.js';
 
 const DIST = join(MOBILE, 'dist');
 const STAMP = '.source-hash';
@@ -57,6 +58,7 @@ export async function ensureWebApp() {
   say('Building the web app. This takes a minute or two the first time.');
   const staging = `${DIST}-new`;
   await expo(['export', '--platform', 'web', '--output-dir', staging], TO_STDERR);
+  splitSharedChunk(staging);
   await listFilesInServiceWorker(staging);
   await Promise.all(
     listFiles(staging, /^\./)

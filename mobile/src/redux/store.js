@@ -1,5 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
+import { FLUSH, PERSIST, persistReducer, persistStore, REHYDRATE } from 'redux-persist';
 
 import { rawStorage } from '@/platform/storage';
 
@@ -15,7 +15,7 @@ const session = persistReducer(
 export const store = configureStore({
   reducer: { session, outbox: outboxSlice.reducer },
   middleware: (defaults) =>
-    defaults({ immutableCheck: false, serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
+    defaults({ immutableCheck: false, serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] } }),
 });
 
 let persistor;

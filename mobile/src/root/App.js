@@ -9,7 +9,6 @@ import { queryClient } from '@/api/cache/queryClient';
 import { noticeGrownCounts } from '@/api/notifications/unread';
 import { restoreSession } from '@/api/session';
 import { KitProvider } from '@/components/KitProvider';
-import { keepAppFiles } from '@/platform/appFiles';
 import { reportError, startCrashReports } from '@/platform/crashReports';
 import { defineBackgroundRefresh } from '@/platform/push/backgroundRefresh';
 import { store } from '@/redux/store';
@@ -19,7 +18,6 @@ import { Root } from './Root';
 
 SplashScreen.preventAutoHideAsync();
 startCrashReports();
-keepAppFiles();
 defineBackgroundRefresh(noticeGrownCounts);
 
 export default function App() {

@@ -6,9 +6,9 @@ import { useDirection } from '@/i18n/direction';
 import { forgetAddress, startingUrl } from '@/platform/links';
 import { navigationRef } from '@/platform/navigation';
 import { currentSession, store } from '@/redux/store';
-import { AuthStack } from '@/stack/AuthStack';
 import { signedInScreens } from '@/stack/linking';
 import SignedInStack from '@/stack/SignedInStack';
+import { AuthStack } from '@/stack/signedOutScreens';
 import { navigationTheme } from '@/theme';
 
 // The tab's name and no more: a shared browser keeps titles in its history.

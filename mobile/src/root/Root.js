@@ -2,7 +2,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { useUser } from '@/hooks/useSession';
-import { AccountLinkScreen } from '@/screens/auth/AccountLinkScreen';
+import { AccountLinkScreen } from '@/stack/signedOutScreens';
 
 import { Navigation } from './Navigation';
 import { SignedInServices } from './SignedInServices';

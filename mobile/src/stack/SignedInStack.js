@@ -1,17 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { MenuContext } from '@/context/MenuContext';
 import { useMembership, useUser } from '@/hooks/useSession';
 import { useWide } from '@/hooks/useWide';
+import { prefetchScreens } from './prefetch';
 import { isAllowed, ROUTES, TABS } from './registry';
 import { tabRouter } from './routers';
-import { loadScreen } from './RouteScreen';
+import { screenShown } from './RouteScreen';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator();
 
-const neededOffline = (route) => route.offline || route.sheet || route.name === route.tab;
+screenShown.subscribe(prefetchScreens);
 
 export default function SignedInStack() {
   const wide = useWide();
@@ -21,9 +22,6 @@ export default function SignedInStack() {
     () => ROUTES.filter((route) => route.menu && isAllowed(route, membership, user)),
     [membership, user],
   );
-
-  // A browser cannot fetch a screen's code once it is offline. One that fails here is tried again when opened.
-  useEffect(() => void Promise.allSettled(ROUTES.filter(neededOffline).map(loadScreen)), []);
 
   return (
     <MenuContext value={menu}>

@@ -1,7 +1,6 @@
 import { clsx } from 'clsx';
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -67,7 +66,7 @@ export function TabBar({ state, navigation, insets, rail }) {
         rail ? 'w-24 gap-2 border-e' : 'flex-row rounded-t-bar px-1 pt-1',
       )}
     >
-      {rail && <Image source={appMark} accessibilityLabel="" style={MARK} />}
+      {rail && <Image source={appMark} aria-hidden style={MARK} />}
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}

@@ -12,6 +12,7 @@ import { outboxLoaded } from '@/redux/outboxSlice';
 import { signedIn } from '@/redux/sessionSlice';
 import { store, storeRestored } from '@/redux/store';
 import App from '@/root/App';
+import '@/screens/auth/AccountLinkScreen';
 import { currentQuestion } from '@/utils/confirm';
 import { hideToast } from '@/utils/toast';
 

@@ -3,6 +3,8 @@ import '@/i18n';
 
 import { configure } from '@testing-library/react-native';
 
+import { prefetchScreens } from '@/stack/prefetch';
+
 import { resetDevice, world } from './app';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -26,5 +28,7 @@ for (const name of ['setTimeout', 'setInterval']) {
   globalThis[name] = Object.assign((...args) => start(...args).unref(), start);
 }
 
+// With an empty cache, jest takes longer to compile the screens than a test waits for one.
+beforeAll(prefetchScreens, 600_000);
 afterEach(resetDevice);
 afterAll(() => world.closeSockets());

@@ -15,13 +15,19 @@ function isTouchedBy(query, { orgId, kind, id }) {
   return !id || !key.id || key.id === id;
 }
 
-async function refreshWhere(predicate) {
-  const filter = { queryKey: [currentUserId()], predicate };
-  // A first load that is under way may have been answered before the change, and is not restarted by itself.
-  const firstLoads = queryClient
+const firstLoadsUnderWay = (filter) =>
+  queryClient
     .getQueryCache()
     .findAll({ ...filter, fetchStatus: 'fetching' })
     .filter((query) => query.state.data === undefined);
+
+/** Resolves once what is on screen has something to show, or has failed. */
+export const firstLoadsSettled = () => Promise.allSettled(firstLoadsUnderWay().map(({ promise }) => promise));
+
+async function refreshWhere(predicate) {
+  const filter = { queryKey: [currentUserId()], predicate };
+  // A first load that is under way may have been answered before the change, and is not restarted by itself.
+  const firstLoads = firstLoadsUnderWay(filter);
   await Promise.all([
     queryClient.invalidateQueries(filter),
     ...firstLoads.map(async ({ promise, queryKey }) => {

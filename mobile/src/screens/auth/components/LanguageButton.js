@@ -3,9 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
-import { OptionSheet } from '@/components/OptionSheet';
+import { useLazyCode } from '@/hooks/useLazyCode';
 import { ownLanguageOptions } from '@/i18n/languageOptions';
-import { visitorLanguage } from '@/utils/visitorLanguage';
+
+// The sheet brings the list library, which the sign-in screen's first load does without.
+const loadSheet = () => import('./LanguageSheet');
+
+function LazySheet(props) {
+  const { data: code } = useLazyCode(loadSheet);
+  return code && <code.LanguageSheet {...props} />;
+}
 
 /** For someone who cannot read the language of the device that they were handed. */
 export function LanguageButton() {
@@ -22,15 +29,7 @@ export function LanguageButton() {
         aria-label={`${t('language.title')}: ${label}`}
         onPress={() => setOpen(true)}
       />
-      {open && (
-        <OptionSheet
-          title={t('language.title')}
-          options={options}
-          value={i18n.language}
-          onChange={visitorLanguage.set}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      {open && <LazySheet options={options} onClose={() => setOpen(false)} />}
     </>
   );
 }

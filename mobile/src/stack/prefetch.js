@@ -1,0 +1,27 @@
+import { Platform } from 'react-native';
+import { firstLoadsSettled } from '@/api/cache/refresh';
+import { loadCode } from '@/hooks/useLazyCode';
+import { keepAppFiles } from '@/platform/appFiles';
+import { ROUTES } from './registry';
+import { loadAuthStack } from './signedOutScreens';
+
+const PAINT_MS = 250;
+
+const neededOffline = (route) => route.offline || route.sheet || route.name === route.tab;
+
+async function prefetch() {
+  // Downloads would compete with the first screen's content.
+  if (Platform.OS === 'web') {
+    await firstLoadsSettled();
+    await new Promise((resolve) => setTimeout(resolve, PAINT_MS));
+  }
+  // One that fails here is tried again when it is opened.
+  const loaders = [...ROUTES.filter(neededOffline).map((route) => route.load), loadAuthStack];
+  await Promise.allSettled(loaders.map(loadCode));
+  keepAppFiles();
+}
+
+let started;
+
+/** Loads the everyday screens ahead, once: a browser cannot fetch their code when it is offline. */
+export const prefetchScreens = () => (started ??= prefetch());
