@@ -6,14 +6,20 @@ import { findStandings } from '#repositories/members/memberships.js';
 import { ADMINS } from './actors.js';
 import { EVERYONE, ownGroupsScope } from './people.js';
 
+export const ownersOf = (item) => [
+  item.authorId,
+  item.stewardId,
+  ...item.coOwnerIds,
+  ...(item.kind === 'document' ? [ADMINS] : []),
+];
+
 /** An item is read by its owners, by its audience while it is live, and by no one else. */
 export const itemPrincipals = (item) => ({
-  owners: [item.authorId, item.stewardId, ...item.coOwnerIds, ...(item.kind === 'document' ? [ADMINS] : [])],
+  owners: ownersOf(item),
   readers: item.live ? audiencePrincipals(item.orgId, item.audience) : [],
 });
 
-export const ownsItem = (actor, item) =>
-  itemPrincipals(item).owners.some((id) => actor.principals.includes(id));
+export const ownsItem = (actor, item) => ownersOf(item).some((id) => actor.principals.includes(id));
 
 /** An owner who is no longer a manager can still read the item, but no longer runs it. */
 export const managesItem = (actor, item) => isManager(actor.role) && ownsItem(actor, item);

@@ -12,10 +12,8 @@ class SnakeCaseCompiler extends PostgresQueryCompiler {
 
 function toObjects({ fields, rows }) {
   const names = fields.map(({ name }) => casing.camelCase(name));
-  // Copies of one blank share its layout. A wide row that grew name by name would become a slow dictionary.
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
   return rows.map((values) => {
-    const row = { ...blank };
+    const row = {};
     for (let n = 0; n < names.length; n++) row[names[n]] = values[n];
     return row;
   });

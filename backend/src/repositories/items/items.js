@@ -3,9 +3,20 @@ import { isActive, personOf } from '../members/people.js';
 import { firstOf, json, rowsOf } from '../shared/sql.js';
 import { addressedTo, readableBy } from './access.js';
 
-/** What presentItem needs of the item aliased `i`, for a feature's own queries to select. */
+/** The item aliased `i`, for a feature's own queries to select. */
 export const itemColumns = (ctx) => sql`i.id, i.org_id, i.kind, i.author_id, i.steward_id, i.co_owner_ids,
   i.audience, i.live, i.published_at, i.created_at, ${personOf(ctx, 'i.author_id')} as author`;
+
+/** Whether the item aliased `i` names the actor as an owner. Cheaper than its audience rows, but blind to admins. */
+export const namesAsOwner = ({ userId }) =>
+  sql`${userId} = any(i.co_owner_ids || array[i.author_id, i.steward_id])`;
+
+/** Just what presentItem needs, for lists. An audience can name a thousand people, and only its owners are shown it. */
+export const itemCardColumns = (
+  ctx,
+) => sql`i.id, i.author_id, i.steward_id, to_json(i.co_owner_ids) as co_owner_ids,
+  case when ${namesAsOwner(ctx.actor)} then i.audience end as audience,
+  i.published_at, i.created_at, ${personOf(ctx, 'i.author_id')} as author`;
 
 const item = (ctx, kind, id, extra) => sql`select ${itemColumns(ctx)} ${extra}
   from items i where i.org_id = ${ctx.orgId} and i.kind = ${kind} and i.id = ${id}`;

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { addressedTo, feedOf, readableBy } from '../items/access.js';
-import { itemColumns } from '../items/items.js';
+import { itemCardColumns, namesAsOwner } from '../items/items.js';
 import { andIf, anyOf, countForEach, firstOf, holdsWords, rowsOf } from '../shared/sql.js';
 import { tallyOf } from './tallies.js';
 
@@ -43,10 +43,9 @@ function cardsOf(ctx, page, { withTallies }) {
   return rowsOf(
     ctx.db,
     sql`select page.shelf, page.listed_at, card.* from ${page} page, lateral (
-          select ${itemColumns(ctx)}, n.status, n.language, n.pinned, n.requires_ack, n.publish_at, n.cover, n.revision,
+          select ${itemCardColumns(ctx)}, n.status, n.language, n.pinned, n.requires_ack, n.publish_at, n.cover, n.revision,
             n.text_revision, n.updated_at, jsonb_array_length(n.attachments) as attachment_count,
-            case when ${ctx.actor.userId} in (i.author_id, i.steward_id) or ${ctx.actor.userId} = any(i.co_owner_ids)
-              then ${addressed} is not null else true end as in_audience,
+            case when ${namesAsOwner(actor)} then ${addressed} is not null else true end as in_audience,
             ${standingColumns(actor)}, ${withTallies ? tallyOf(ctx, 'n.id') : sql`null`} as tally,
             (select json_agg(json_build_object('language', t.language, 'title', t.title, 'excerpt', t.excerpt,
                 'sourceRevision', t.source_revision, 'machine', t.machine))

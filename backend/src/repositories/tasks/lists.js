@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { feedOf, readableBy } from '../items/access.js';
-import { itemColumns } from '../items/items.js';
+import { itemCardColumns } from '../items/items.js';
 import { andIf, countForEach, rowsOf } from '../shared/sql.js';
 
 /** Stands for "no deadline" in a cursor, as it sorts last too. */
@@ -8,8 +8,11 @@ export const NEVER = '9999-12-31T23:59:59.999Z';
 
 const columns = (
   ctx,
-) => sql`t.*, ${itemColumns(ctx)}, a.user_id, a.due_at as own_due_at, a.done_at, a.withdrawn_at,
-  a.counted, a.checked_ids, a.response_id, a.reopened_at, a.reopen_reason`;
+) => sql`${itemCardColumns(ctx)}, t.status, t.language, t.title, t.description, t.checklist,
+  t.translations, t.attachments, t.form_id, t.form_version, t.completion, t.due_at, t.due_local, t.closed_at,
+  t.assigned_count, t.done_count, t.auto_add, t.remind_before_minutes, t.send_at, t.repeat, t.next_run_at, t.series_id,
+  a.user_id, a.due_at as own_due_at, a.done_at, a.withdrawn_at, a.counted, to_json(a.checked_ids) as checked_ids,
+  a.response_id, a.reopened_at, a.reopen_reason`;
 
 const own = ({ orgId, actor }) =>
   sql`a.org_id = ${orgId} and a.user_id = ${actor.userId} and a.withdrawn_at is null`;

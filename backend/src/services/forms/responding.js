@@ -3,7 +3,7 @@ import { isFileField } from '#domain/forms/fields.js';
 import { problem } from '#domain/validation.js';
 import { found, invalid, Refusal } from '#core/errors.js';
 import { mayAnswerWith, responseReach } from '#policies/forms.js';
-import { itemPrincipals, loadItem } from '#policies/items.js';
+import { loadItem, ownersOf } from '#policies/items.js';
 import { findFiles, replaceHolds } from '#repositories/files/files.js';
 import { findCurrentVersion, findVersions } from '#repositories/forms/forms.js';
 import { findReadablePin } from '#repositories/forms/pins.js';
@@ -76,7 +76,7 @@ export async function respond(ctx, formId, input) {
     await insertResponse(ctx, response);
     if (fileIds.length) await replaceHolds(ctx, responseHolder(response), fileIds);
     if (taskId) await callHooks(ctx, 'taskResponded', { taskId, responseId: id });
-    const owners = items.flatMap((item) => itemPrincipals(item).owners);
+    const owners = items.flatMap((item) => ownersOf(item));
     announceChange(ctx, { kind: 'response', id: formId }, owners);
   });
   return found(await findResponse(ctx, responseId, responseReach(ctx.actor)));

@@ -32,8 +32,7 @@ export function presentCard(actor, article, language = actor.language) {
   const { status, pinned, requiresAck, publishedAt, publishAt, updatedAt, cover, revision, tally } = article;
   const shown = shownText(article, article.texts, language);
   const isReader = isReaderOf(actor, article);
-  // Assigned and not spread: spreading was a third of the server's work on a list.
-  return Object.assign(presentItem(actor, article), {
+  return {
     status,
     pinned,
     requiresAck,
@@ -54,7 +53,8 @@ export function presentCard(actor, article, language = actor.language) {
     awaitsAck: isReader && requiresAck && !article.acknowledgedAt,
     acknowledgedAt: article.acknowledgedAt,
     reach: seesTotals(actor) && tally ? presentReach(tally) : undefined,
-  });
+    ...presentItem(actor, article),
+  };
 }
 
 /** With every language, so that a reader can switch between them offline. */

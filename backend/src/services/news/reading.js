@@ -2,7 +2,7 @@ import { SMALLEST_CELL } from '#domain/news/cells.js';
 import { problem } from '#domain/validation.js';
 import { invalid, Refusal } from '#core/errors.js';
 import { readCursor, toPage } from '#core/paging.js';
-import { itemPrincipals, loadItem, seesTotals } from '#policies/items.js';
+import { loadItem, ownersOf, seesTotals } from '#policies/items.js';
 import { isReaderOf, loadArticle, trackingOf } from '#policies/news.js';
 import {
   findStanding,
@@ -55,7 +55,7 @@ async function count(ctx, item, column) {
   const { recipients, count: counted } = await addToTally(ctx, item.id, column);
   const percent = (part) => Math.round((100 * part) / Math.max(recipients, 1));
   const moved = percent(counted) !== percent(counted - 1);
-  announceChange(ctx, item, [ctx.actor.userId, ...(moved ? itemPrincipals(item).owners : [])]);
+  announceChange(ctx, item, [ctx.actor.userId, ...(moved ? ownersOf(item) : [])]);
 }
 
 async function recordRead(ctx, item) {

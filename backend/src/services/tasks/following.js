@@ -1,4 +1,4 @@
-import { itemPrincipals } from '#policies/items.js';
+import { ownersOf } from '#policies/items.js';
 import { listUserIdsWithin } from '#repositories/members/groupMembers.js';
 import { followGroupMove, listTaskIdsDueIn } from '#repositories/tasks/locations.js';
 import { listTasksTouching, sweepLocalDeadlines } from '#repositories/tasks/sweeps.js';
@@ -31,7 +31,7 @@ async function followPeople(ctx, userIds) {
 
 export async function membersChanged(ctx, userIds) {
   // The people themselves fetch everything again anyway, as their access has changed.
-  for (const task of await followPeople(ctx, userIds)) announceChange(ctx, task, itemPrincipals(task).owners);
+  for (const task of await followPeople(ctx, userIds)) announceChange(ctx, task, ownersOf(task));
 }
 
 async function followZonesEverywhere(ctx) {
@@ -49,7 +49,7 @@ async function followZoneOf(ctx, groupId) {
   if (userIds.length > PEOPLE_AT_ONCE) return followZonesEverywhere(ctx);
   await followZoneOfLocations(ctx, groupId);
   for (const task of await followPeople(ctx, userIds)) {
-    announceChange(ctx, task, [...itemPrincipals(task).owners, groupId]);
+    announceChange(ctx, task, [...ownersOf(task), groupId]);
   }
 }
 

@@ -62,8 +62,7 @@ const settingsOf = ({ autoAdd, remindBeforeMinutes, sendAt, repeat, nextRunAt, s
 
 export function presentTask(ctx, task, assignment) {
   const { actor } = ctx;
-  // Assigned and not spread: spreading was a tenth of the server's work on a list.
-  const shown = Object.assign(presentItem(actor, task), wordingOf(task, actor.language), {
+  return {
     creatorId: task.authorId,
     status: task.status,
     language: task.language,
@@ -76,8 +75,10 @@ export function presentTask(ctx, task, assignment) {
     sentAt: task.publishedAt,
     closedAt: task.closedAt,
     assignment: assignment ? presentAssignment(ctx, task, assignment) : null,
-  });
-  if (seesTotals(actor) && wasSent(task))
-    shown.progress = { assigned: task.assignedCount, done: task.doneCount };
-  return seesSettings(actor, task) ? Object.assign(shown, settingsOf(task)) : shown;
+    ...wordingOf(task, actor.language),
+    ...presentItem(actor, task),
+    ...(seesTotals(actor) &&
+      wasSent(task) && { progress: { assigned: task.assignedCount, done: task.doneCount } }),
+    ...(seesSettings(actor, task) && settingsOf(task)),
+  };
 }
