@@ -19,12 +19,14 @@ const routes = [
   {
     name: 'TaskProgress',
     path: 'tasks/:id/progress',
+    hideTabs: true,
     allow: isManager,
     load: () => import('@/screens/tasks/TaskProgressScreen'),
   },
   {
     name: 'Assignment',
     path: 'tasks/:id/people/:userId',
+    hideTabs: true,
     load: () => import('@/screens/tasks/AssignmentScreen'),
   },
 ];

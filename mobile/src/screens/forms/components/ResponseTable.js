@@ -14,8 +14,11 @@ import { answerText } from './answerText';
 
 // Every row draws all of its columns. The rest of a long form is in the response itself, and in the export.
 const MAX_ANSWER_COLUMNS = 20;
-const WIDTHS = { person: 144, version: 68, received: 116, answer: 168 };
+const WIDTHS = { person: 144, version: 68, received: 132, answer: 168, shortAnswer: 104 };
+const SHORT_TYPES = ['yesNo', 'number', 'date', 'photo', 'signature'];
 const UNPADDED = { paddingBottom: 24 };
+
+const kindOf = (field) => (SHORT_TYPES.includes(field.type) ? 'shortAnswer' : 'answer');
 
 function Cell({ kind, children }) {
   return (
@@ -28,7 +31,7 @@ function Cell({ kind, children }) {
 function AnswerCell({ field, answer }) {
   const { t } = useTranslation();
   return (
-    <Cell kind="answer">
+    <Cell kind={kindOf(field)}>
       {answer?.url ? (
         <View className="h-10 w-14 overflow-hidden rounded-lg bg-input">
           <AuthorizedImage file={answer} label={field.label} />
@@ -59,12 +62,12 @@ function Row({ response: { id, person, locations, formVersion, submittedAt, answ
           {formatNumber(formVersion)}
         </Text>
       </Cell>
-      <Cell kind="received">
-        <Text variant="secondary">{formatDateTime(submittedAt)}</Text>
-      </Cell>
       {fields.map((field) => (
         <AnswerCell key={field.id} field={field} answer={answers[field.id]} />
       ))}
+      <Cell kind="received">
+        <Text variant="secondary">{formatDateTime(submittedAt)}</Text>
+      </Cell>
     </Touchable>
   );
 }
@@ -74,9 +77,12 @@ export function ResponseTable({ formId, selection, fields: allFields }) {
   const responses = useResponses(formId, selection);
   const [room, setRoom] = useState(0);
   const fields = allFields.slice(0, MAX_ANSWER_COLUMNS);
+  const columnOf = (kind) => ({ kind, label: t(`responses.${kind}`) });
+  // The time comes last, so that a phone shows answers without scrolling.
   const columns = [
-    ...['person', 'version', 'received'].map((kind) => ({ kind, label: t(`responses.${kind}`) })),
-    ...fields.map(({ label }) => ({ kind: 'answer', label })),
+    ...['person', 'version'].map(columnOf),
+    ...fields.map((field) => ({ kind: kindOf(field), label: field.label })),
+    columnOf('received'),
   ];
   const width = columns.reduce((sum, { kind }) => sum + WIDTHS[kind], 16);
   return (

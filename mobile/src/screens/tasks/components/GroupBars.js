@@ -11,7 +11,7 @@ import { ProgressBar } from '@/components/progress/ProgressBar';
 import { QueryList } from '@/components/query/QueryList';
 import { Text } from '@/components/Text';
 
-import { partsOf } from './ProgressSummary';
+import { partsOf, segmentsOf } from './ProgressSummary';
 import { STATE_LOOKS, StatePill } from './StatePill';
 
 export const nameOfGroup = (t, group) => group.name ?? t('tasks:progress.noLocation');
@@ -22,9 +22,6 @@ function GroupBar({ group, settledByOne, onPress }) {
   const { t } = useTranslation('tasks');
   const name = nameOfGroup(t, group);
   const parts = partsOf(group).filter(([, count]) => count > 0);
-  const segments = partsOf(group)
-    .filter(([state]) => state !== 'pending')
-    .map(([state, value]) => ({ value, tone: STATE_LOOKS[state].tone }));
   return (
     <Card onPress={onPress}>
       <View className="flex-row items-center gap-2">
@@ -36,7 +33,7 @@ function GroupBar({ group, settledByOne, onPress }) {
       </View>
       {!settledByOne && (
         <>
-          <ProgressBar total={group.assigned} segments={segments} label={name} />
+          <ProgressBar total={group.assigned} segments={segmentsOf(group)} label={name} />
           <View className="flex-row flex-wrap gap-x-3">
             {parts.map(([state, count]) => (
               <Text key={state} variant="caption" tone={STATE_LOOKS[state].tone}>

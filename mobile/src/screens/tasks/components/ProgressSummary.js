@@ -18,6 +18,12 @@ import { TaskFacts } from './TaskFacts';
 export const partsOf = ({ done, late, overdue, pending }) =>
   Object.entries({ done: done - late, late, overdue, pending });
 
+/** The parts that a ring or bar colours. What is pending stays empty. */
+export const segmentsOf = (tally) =>
+  partsOf(tally)
+    .filter(([state]) => state !== 'pending')
+    .map(([state, value]) => ({ value, tone: STATE_LOOKS[state].tone }));
+
 function Newcomers({ id }) {
   const { t } = useTranslation('tasks');
   const count = useNewcomers(id).data?.count;
@@ -36,7 +42,7 @@ export function ProgressSummary({ task, progress }) {
         <View className="flex-row flex-wrap items-center gap-x-5 gap-y-3">
           <ProgressRing
             size={128}
-            tone="success"
+            segments={segmentsOf(progress)}
             value={progress.done}
             total={progress.assigned}
             label={t('progress.title')}
