@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { recordQuery, useOrgList, useOrgMutation, useOrgQuery } from './resource';
@@ -17,14 +17,19 @@ export const useTask = (id) => useOrgQuery(partOf(id));
 export const useTaskToEdit = (id) =>
   useOrgQuery({ ...partOf(id, '', { edit: true }), persist: false, gcTime: 0 });
 
+/** What tells, from a task's row in a list, that its saved copy is behind. */
+const standingOf = ({ title, description, assignment }) =>
+  hashKey([title, description, assignment?.state, assignment?.dueAt, assignment?.reopenedAt]);
+
 /** Fetches the most urgent tasks with their forms, so that they open later where there is no signal. */
 export function usePrefetchedTasks(tasks) {
   const queryClient = useQueryClient();
   const { userId, orgId } = useScope();
   useEffect(() => {
-    for (const { id } of tasks.slice(0, PREFETCHED)) {
-      const query = recordQuery(userId, orgId, partOf(id));
-      if (!queryClient.getQueryData(query.queryKey)) queryClient.prefetchQuery(query);
+    for (const task of tasks.slice(0, PREFETCHED)) {
+      const query = recordQuery(userId, orgId, partOf(task.id));
+      const saved = queryClient.getQueryData(query.queryKey);
+      if (!saved || standingOf(saved) !== standingOf(task)) queryClient.prefetchQuery(query);
     }
   }, [tasks, queryClient, userId, orgId]);
 }

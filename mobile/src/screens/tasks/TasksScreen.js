@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { isManager } from '#domain/roles.js';
 
 import { refreshNow } from '@/api/cache/refresh';
-import { usePrefetchedTasks, useTasks } from '@/api/tasks';
+import { useTasks } from '@/api/tasks';
 import { Banner } from '@/components/Banner';
 import { FilterChips } from '@/components/FilterChips';
 import { OpenForms } from '@/components/forms/OpenForms';
@@ -55,8 +55,6 @@ export default function TasksScreen({ navigation }) {
 
   const toDo = { open: useTasks(FILTERS.open.params), overdue: useTasks(FILTERS.overdue.params) };
   const shown = useTasks(FILTERS[filter].params);
-  usePrefetchedTasks(toDo.open.items);
-  usePrefetchedTasks(toDo.overdue.items);
   useRefreshAtDeadline(orgId, toDo.open);
 
   const open = ({ id, progress }) =>
