@@ -24,6 +24,17 @@ test('a reader opens a policy in the original, which marks it read, and confirms
   expect(items).toMatchObject([{ language: 'de', revision: 1 }]);
 });
 
+test('a pinned article stands above a newer one', async () => {
+  const org = await world.addOrganization();
+  const publish = (article) =>
+    org.admin.post('/news', { status: 'published', audience: { allOrg: true }, ...article });
+  await publish({ title: 'Article on safety', pinned: true });
+  await publish({ title: 'Article on the party' });
+  await renderApp(await org.addPerson('Mia Member'), 'News');
+  const titles = await screen.findAllByText(/^Article on/);
+  expect(titles.map(({ props }) => props.children)).toEqual(['Article on safety', 'Article on the party']);
+});
+
 test("a draft typed offline survives a restart, and does not overwrite a co-owner's save unnoticed", async () => {
   const org = await world.addOrganization();
   const manager = await org.addPerson('Morgan Manager', { role: 'manager' });

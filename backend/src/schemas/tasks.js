@@ -82,6 +82,7 @@ export const listedTask = item({
 });
 
 export const task = listedTask.shape({
+  machineTranslated: boolean,
   form: pinnedForm.nullable(),
   locations: arrayOf(location),
   original: record({ title: string, description: string, checklist }).optional(),

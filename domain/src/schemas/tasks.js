@@ -44,8 +44,9 @@ const checklist = listOf(
   return new Set(given).size === given.length;
 });
 
-/** Whatever is left blank is shown in the original language. */
+/** Whatever is left blank is shown in the original language. `machine` marks a draft that nobody has checked. */
 const translation = {
+  machine: yup.boolean(),
   title: text(LIMITS.title).required(),
   description: text(TASK_LIMITS.description),
   checklist: listOf(

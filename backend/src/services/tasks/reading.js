@@ -41,8 +41,10 @@ export async function presentInFull(ctx, task) {
   const { userId } = ctx.actor;
   const assignment = await findAssignment(ctx, task.id, userId);
   const locations = assignment?.withdrawnAt ? [] : await locationsOf(ctx, task, assignment);
+  const shown = presentTask(ctx, task, assignment);
   return {
-    ...presentTask(ctx, task, assignment),
+    ...shown,
+    machineTranslated: Boolean(task.translations[shown.shownLanguage]?.machine),
     form: task.formId ? await formOfTask(ctx, task.id) : null,
     locations: locations.map((location) => presentLocation(ctx, task, location, userId)),
     ...(seesSettings(ctx.actor, task) && (await sourceOf(ctx, task))),

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { InOrganization } from '@/api/scope';
 
+import { RecipientsField } from '../audience/RecipientsField';
 import { Card } from '../Card';
 import { ChipChoiceField } from '../fields/ChipChoiceField';
-import { RecipientsField } from '../tasks/RecipientFields';
 
 /** The person's other organizations, and an audience in each that is chosen. `others` comes from useAlsoSend. */
 export function AlsoSendFields({ others: { candidates, chosen, choose, address, noteReach } }) {

@@ -73,7 +73,7 @@ export const FormPicker = formField(function FormPicker(props) {
   const build = () => navigation.navigate('FormBuilder', { pickerId });
 
   return (
-    <Field {...field}>
+    <Field {...field} hint={value && chosen.data?.canManage === false && t('picker.othersRead')}>
       <SelectBox
         inputRef={inputRef}
         icon={ClipboardList}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormAsWritten } from '@/api/forms';
 import { QueryScreen } from '@/components/screen/QueryScreen';
-import { useMembership, useUser } from '@/hooks/useSession';
+import { useReaderLanguage } from '@/hooks/useReaderLanguage';
 import { Builder } from './components/Builder';
 
 function FromExisting({ id, asCopy }) {
@@ -16,9 +16,8 @@ function FromExisting({ id, asCopy }) {
 
 export default function FormBuilderScreen({ route }) {
   const { id, copyOf, pickerId } = route.params ?? {};
-  const { defaultLanguage } = useMembership();
-  const language = useUser().language ?? defaultLanguage;
+  const language = useReaderLanguage();
   const sourceId = id ?? copyOf;
   if (sourceId) return <FromExisting key={sourceId} id={sourceId} asCopy={!id} />;
-  return <Builder initial={{ language }} pickerId={pickerId} />;
+  return <Builder initial={{ language }} keptAs="form/new" pickerId={pickerId} />;
 }

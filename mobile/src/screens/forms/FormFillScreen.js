@@ -10,12 +10,13 @@ import { FormFields } from '@/components/forms/FormFields';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/query/QueryView';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
+import { Text } from '@/components/Text';
+import { LanguageNote } from '@/components/translations/LanguageNote';
 import { useFinish } from '@/hooks/useDiscardGuard';
 import { useFormFill } from '@/hooks/useFormFill';
 import { useOutbox } from '@/hooks/useOutbox';
 import { useMembership } from '@/hooks/useSession';
 import { haptics } from '@/platform/haptics';
-import { FormIntro } from './components/FormIntro';
 
 export default function FormFillScreen({ route: { params }, navigation }) {
   const { t } = useTranslation('forms');
@@ -73,7 +74,8 @@ export default function FormFillScreen({ route: { params }, navigation }) {
       <QueryView query={query}>
         {() => (
           <>
-            <FormIntro form={form} />
+            {form.description ? <Text language={form.shownLanguage}>{form.description}</Text> : null}
+            <LanguageNote item={form} />
             <FormFields fill={fill} scrollRef={scrollRef} />
           </>
         )}

@@ -1,15 +1,11 @@
 import Bot from 'lucide-react-native/icons/bot';
-import Copy from 'lucide-react-native/icons/copy';
-import FileDown from 'lucide-react-native/icons/file-down';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { canonicalLanguage } from '#domain/languages.js';
 import { translationSchema } from '#domain/schemas/news.js';
-import { useDownload } from '@/api/files';
-import { useDeleteTranslation, useSaveTranslation } from '@/api/news';
+import { useSaveTranslation } from '@/api/news';
 import { ActionMenu } from '@/components/ActionMenu';
 import { ReadersNotice } from '@/components/audience/ReadersNotice';
 import { Banner } from '@/components/Banner';
@@ -18,16 +14,16 @@ import { Field } from '@/components/fields/Field';
 import { TextField } from '@/components/fields/TextField';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
 import { Text } from '@/components/Text';
-import { useFinish } from '@/hooks/useDiscardGuard';
+import { useKeptValues } from '@/hooks/useKeptValues';
 import { useSubmit } from '@/hooks/useSubmit';
 import { languageName } from '@/i18n/format';
 import { schemaResolver } from '@/i18n/validation';
-import { confirm } from '@/utils/confirm';
 import ArticleLanguagesScreen from './ArticleLanguagesScreen';
 import { ArticleBody } from './components/ArticleBody';
 import { ConflictSheet } from './components/ConflictSheet';
 import { EditableArticle } from './components/EditableArticle';
 import { MarkdownField, typingIn } from './components/MarkdownField';
+import { useTranslationActions } from './hooks/useTranslationActions';
 
 const valuesOf = ({ title = '', body = '', version = 0 } = {}, sourceRevision) => ({
   title,
@@ -35,48 +31,6 @@ const valuesOf = ({ title = '', body = '', version = 0 } = {}, sourceRevision) =
   version,
   sourceRevision,
 });
-
-function useTranslationActions(article, language, form) {
-  const { t } = useTranslation('news');
-  const finish = useFinish();
-  const download = useDownload();
-  const removal = useDeleteTranslation(article.id, language);
-  const xliff = {
-    path: `/news/${article.id}/xliff`,
-    params: { language },
-    name: `${article.original.title}.${language}.xlf`,
-  };
-
-  async function copyOriginal() {
-    const question = {
-      title: t('translation.copyQuestion'),
-      confirmLabel: t('translation.copy'),
-      destructive: true,
-    };
-    if (!form.getValues('body') || (await confirm(question)))
-      form.setValue('body', article.original.body, { shouldDirty: true });
-  }
-
-  async function remove() {
-    const question = {
-      title: t('translation.deleteQuestion'),
-      confirmLabel: t('common:delete'),
-      destructive: true,
-    };
-    if (await confirm(question)) removal.mutate(undefined, { onSuccess: () => finish() });
-  }
-
-  return [
-    { label: t('translation.copy'), icon: Copy, onPress: copyOriginal },
-    { label: t('translation.export'), icon: FileDown, onPress: () => download.mutate(xliff) },
-    language in article.translations && {
-      label: t('translation.delete'),
-      icon: Trash,
-      destructive: true,
-      onPress: remove,
-    },
-  ];
-}
 
 function Translator({ article, language }) {
   const { t } = useTranslation('news');
@@ -87,6 +41,7 @@ function Translator({ article, language }) {
     defaultValues: valuesOf(stored, source.revision),
     resolver: schemaResolver(translationSchema),
   });
+  useKeptValues(form, `article/${article.id}/${language}`);
   const saving = useSaveTranslation(article.id, language);
   const label = t(stored?.machine || stored?.outdated ? 'translation.confirm' : 'translation.save');
   const submitting = useSubmit(form, saving, { label, done: () => t('common:saved') });
@@ -116,7 +71,7 @@ function Translator({ article, language }) {
           message={t('translation.outdated', { from: stored.sourceRevision, now: article.revision })}
         />
       )}
-      {stored?.machine && <Banner tone="draft" icon={Bot} message={t('translation.machine')} />}
+      {stored?.machine && <Banner tone="draft" icon={Bot} message={t('translations:unconfirmed')} />}
       <View className="gap-4 wide:flex-row wide:items-start wide:gap-6">
         <Field
           label={t('note.original', { language: languageName(source.language) })}

@@ -7,38 +7,51 @@ import { wasSent } from '#domain/tasks.js';
 import { useUploading } from '@/api/files';
 import { useSaveTask, useTaskToEdit } from '@/api/tasks';
 import { ReadersNotice } from '@/components/audience/ReadersNotice';
+import { RecipientsField } from '@/components/audience/RecipientsField';
 import { Banner } from '@/components/Banner';
 import { AlsoSendFields } from '@/components/copies/AlsoSendFields';
+import { TextField } from '@/components/fields/TextField';
 import { AttachmentsField } from '@/components/files/AttachmentsField';
 import { FormPicker } from '@/components/forms/FormPicker';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
 import { QueryScreen } from '@/components/screen/QueryScreen';
-import { ChecklistField } from '@/components/tasks/ChecklistField';
-import { DeadlineFields } from '@/components/tasks/DeadlineFields';
-import { FollowUpFields } from '@/components/tasks/FollowUpFields';
-import { CompletionField, RecipientsField } from '@/components/tasks/RecipientFields';
-import { ScheduleFields } from '@/components/tasks/ScheduleFields';
-import { blankValues, copiedValues, sendableSchema, toInput, valuesOf } from '@/components/tasks/taskValues';
-import { TranslationFields } from '@/components/tasks/TranslationFields';
-import { WordingFields } from '@/components/tasks/WordingFields';
 import { useAlsoSend } from '@/hooks/useAlsoSend';
 import { useFinish } from '@/hooks/useDiscardGuard';
-import { useMembership, useUser } from '@/hooks/useSession';
+import { useKeptValues } from '@/hooks/useKeptValues';
+import { useReaderLanguage } from '@/hooks/useReaderLanguage';
+import { useUser } from '@/hooks/useSession';
 import { errorMessage, schemaResolver, showFieldErrors } from '@/i18n/validation';
 import { haptics } from '@/platform/haptics';
 import { showToast } from '@/utils/toast';
+
+import { ChecklistField } from './components/composer/ChecklistField';
+import { CompletionField } from './components/composer/CompletionField';
+import { DeadlineFields } from './components/composer/DeadlineFields';
+import { FollowUpFields } from './components/composer/FollowUpFields';
+import { ScheduleFields } from './components/composer/ScheduleFields';
+import {
+  blankValues,
+  copiedValues,
+  sendableSchema,
+  toInput,
+  valuesOf,
+} from './components/composer/taskValues';
+import { TranslationFields } from './components/composer/TranslationFields';
 
 const resolveDraft = schemaResolver(taskChangesSchema, toInput);
 const resolveSendable = schemaResolver(sendableSchema, toInput);
 const resolver = (values) => (values.status === 'draft' ? resolveDraft : resolveSendable)(values);
 
+const SAVED_AS = { draft: 'composer.draftSaved', scheduled: 'composer.scheduled', sent: 'composer.sent' };
+
 /** What may still change once a task has gone out. */
 const withoutFixedParts = ({ checklist, formId, audience, completion, sendAt, repeat, ...free }) => free;
 
 /** `task` is the one being edited, if any. */
-function Composer({ task, coOwners, defaultValues }) {
+function Composer({ task, coOwners, defaultValues, keptAs }) {
   const { t } = useTranslation('tasks');
   const form = useForm({ defaultValues, resolver });
+  useKeptValues(form, keptAs);
   const { control, formState } = form;
   const [timing, status] = useWatch({ control, name: ['timing', 'status'] });
   const save = useSaveTask();
@@ -53,7 +66,10 @@ function Composer({ task, coOwners, defaultValues }) {
     else if (await others.send(saved)) return finish('Copies', { id: saved.id });
     const wentOut = wasSent(saved) && !isSent;
     haptics.success();
-    showToast({ tone: 'success', message: t(wentOut ? 'composer.sent' : 'common:saved') });
+    showToast({
+      tone: 'success',
+      message: t((saved.status !== task?.status && SAVED_AS[saved.status]) || 'common:saved'),
+    });
     if (wentOut) finish('TaskProgress', { id: saved.id });
     else if (task) finish();
     else finish('Task', { id: saved.id });
@@ -89,29 +105,36 @@ function Composer({ task, coOwners, defaultValues }) {
     >
       {isSent && <Banner message={t('composer.fixedParts')} />}
       {isSent && <ReadersNotice audience={task.audience} />}
-      <WordingFields control={control} autoFocus={!defaultValues.title} />
+      <TextField
+        control={control}
+        name="title"
+        label={t('composer.title')}
+        autoFocus={!defaultValues.title}
+      />
+      <TextField control={control} name="description" label={t('composer.description')} multiline />
       {!isSent && <RecipientsField control={control} name="audience" />}
       <AlsoSendFields others={others} />
       {!isSent && <CompletionField control={control} />}
-      {timing !== 'repeat' && <DeadlineFields form={form} />}
+      {timing !== 'repeat' && <DeadlineFields form={form} isSent={isSent} />}
       {!isSent && <ChecklistField control={control} name="checklist" label={t('checklist')} />}
       {!isSent && <FormPicker control={control} name="formId" />}
       <AttachmentsField control={control} name="attachments" />
       {!isSent && <ScheduleFields control={control} />}
-      <TranslationFields control={control} />
+      <TranslationFields form={form} />
       <FollowUpFields control={control} coOwners={coOwners} authorId={task?.authorId} />
     </ComposerScreen>
   );
 }
 
 function FromTask({ id, isCopy }) {
+  const user = useUser();
   return (
     <QueryScreen query={useTaskToEdit(id)}>
       {(task) => (
         <Composer
           task={isCopy ? undefined : task}
           coOwners={task.coOwners}
-          defaultValues={isCopy ? copiedValues(task) : valuesOf(task)}
+          defaultValues={isCopy ? copiedValues(task, user.id) : valuesOf(task)}
         />
       )}
     </QueryScreen>
@@ -120,8 +143,9 @@ function FromTask({ id, isCopy }) {
 
 export default function TaskComposerScreen({ route }) {
   const { id, copyOf, formId = null } = route.params ?? {};
-  const { defaultLanguage } = useMembership();
-  const language = useUser().language ?? defaultLanguage;
+  const language = useReaderLanguage();
   if (id || copyOf) return <FromTask id={id ?? copyOf} isCopy={!id} />;
-  return <Composer defaultValues={{ ...blankValues(language), formId }} />;
+  return (
+    <Composer defaultValues={{ ...blankValues(language), formId }} keptAs={formId ? undefined : 'task/new'} />
+  );
 }

@@ -34,7 +34,7 @@ function Actions({ task, navigation }) {
       icon: Table,
       onPress: () => navigation.navigate('FormResponses', { id: formId, taskId: id }),
     },
-    ...useTaskActions(task),
+    ...useTaskActions(task).actions,
   ];
   return (
     <>

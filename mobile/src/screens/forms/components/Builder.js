@@ -15,6 +15,7 @@ import { IconButton } from '@/components/IconButton';
 import { PeopleField } from '@/components/people/PeopleField';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
 import { useFinish } from '@/hooks/useDiscardGuard';
+import { useKeptValues } from '@/hooks/useKeptValues';
 import { haptics } from '@/platform/haptics';
 import { showToast } from '@/utils/toast';
 import { useBuilder } from '../hooks/useBuilder';
@@ -25,10 +26,11 @@ import { Translations } from './Translations';
 const TABS = { build: Pencil, translations: Languages, preview: Eye };
 
 /** Edits the `saved` form, or makes a new one from `initial`. With `pickerId`, it is built for a task's picker. */
-export function Builder({ saved, initial = saved, pickerId }) {
+export function Builder({ saved, initial = saved, keptAs, pickerId }) {
   const { t } = useTranslation('forms');
   const { form, tab, setTab, scrollRef, fieldList, saveAs, busy } = useBuilder(saved?.id, initial);
   const { control } = form;
+  useKeptValues(form, keptAs);
   const finish = useFinish();
   const status = saved?.status ?? 'draft';
   const isPublished = status === 'published';

@@ -10,7 +10,6 @@ import { useAnswers } from '@/hooks/useAnswers';
 import { languageName } from '@/i18n/format';
 import { showToast } from '@/utils/toast';
 import { toForm } from './builderValues';
-import { FormIntro } from './FormIntro';
 
 /** A form that is half built still draws: what could not be saved yet is left out. */
 const asFarAsBuilt = ({ label, options, min, max, ...field }, untitled) => ({
@@ -56,7 +55,7 @@ export function Preview({ form: { getValues }, scrollRef }) {
           {form.title}
         </Text>
       ) : null}
-      <FormIntro form={form} />
+      {form.description ? <Text language={language}>{form.description}</Text> : null}
       <FormFields fill={{ ...answers, keepFile: leaveInMemory }} scrollRef={scrollRef} />
       {form.fields.length > 0 && <Button variant="secondary" label={t('preview.check')} onPress={check} />}
     </>

@@ -10,9 +10,9 @@ import { IconText } from '@/components/IconText';
 import { ProgressBar } from '@/components/progress/ProgressBar';
 import { Text } from '@/components/Text';
 import { useOpenItemId } from '@/context/OpenItemContext';
+import { useReadsOriginal } from '@/hooks/useReaderLanguage';
 import { formatName, formatNumber, formatRelative, languageName } from '@/i18n/format';
 import { personName } from '@/i18n/people';
-import { useReadsOriginal } from '../hooks/useReadsOriginal';
 import { ArticlePills, readShare } from './ArticlePills';
 
 const COVER = { aspectRatio: 2.4 };

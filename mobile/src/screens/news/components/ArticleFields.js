@@ -32,7 +32,7 @@ export function ContentFields({ control, images }) {
         language={language}
         images={images}
       />
-      <LanguageField control={control} name="language" label={t('field.language')} />
+      <LanguageField control={control} name="language" label={t('translations:original')} />
       <AttachmentsField control={control} name="cover" label={t('field.cover')} max={1} photosOnly />
       <AttachmentsField control={control} name="attachments" />
     </>

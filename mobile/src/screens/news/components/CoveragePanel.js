@@ -9,14 +9,14 @@ import { useTranslatorEnabled } from '@/api/translator';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { usePickFile } from '@/components/files/usePickFile';
-import { OptionSheet } from '@/components/OptionSheet';
 import { ProgressBar } from '@/components/progress/ProgressBar';
 import { QueryView } from '@/components/query/QueryView';
 import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
+import { AddLanguageSheet } from '@/components/translations/AddLanguageSheet';
+import { reportDrafts } from '@/components/translations/reportDrafts';
 import { languageName } from '@/i18n/format';
-import { languageOptionFor, languageOptions } from '@/i18n/languageOptions';
 import { showToast } from '@/utils/toast';
 
 const TONES = {
@@ -61,26 +61,16 @@ function Coverage({ languages, onTranslate }) {
   );
 }
 
-function MachineDraftButton({ id }) {
+function DraftMissingButton({ id }) {
   const { t } = useTranslation('news');
   const drafts = useMachineDrafts(id);
-  function report({ drafted, unsupported }) {
-    const lines = [
-      drafted.length && t('languages.drafted', { languages: drafted.map(languageName) }),
-      unsupported.length && t('languages.unsupported', { languages: unsupported.map(languageName) }),
-    ];
-    showToast({
-      tone: drafted.length ? 'success' : 'warning',
-      message: lines.filter(Boolean).join(' ') || t('languages.nothingToDraft'),
-    });
-  }
   return (
     <Button
       variant="secondary"
       icon={Bot}
       label={t('languages.draftMissing')}
       busy={drafts.isPending}
-      onPress={() => drafts.mutate(undefined, { onSuccess: report })}
+      onPress={() => drafts.mutate(undefined, { onSuccess: reportDrafts })}
     />
   );
 }
@@ -106,14 +96,14 @@ export function CoveragePanel({ id, onTranslate }) {
       <QueryView query={coverage} shimmerCount={1}>
         {() => <Coverage languages={languages} onTranslate={onTranslate} />}
       </QueryView>
-      {canDraft && <MachineDraftButton id={id} />}
+      {canDraft && <DraftMissingButton id={id} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="secondary"
           size="small"
           className="grow"
           icon={Plus}
-          label={t('languages.add')}
+          label={t('translations:add')}
           onPress={() => setAdding(true)}
         />
         <Button
@@ -134,13 +124,7 @@ export function CoveragePanel({ id, onTranslate }) {
         />
       )}
       {adding && (
-        <OptionSheet
-          title={t('languages.add')}
-          options={languageOptions().filter(({ value }) => value !== original)}
-          optionFor={languageOptionFor}
-          onChange={onTranslate}
-          onClose={() => setAdding(false)}
-        />
+        <AddLanguageSheet original={original} onAdd={onTranslate} onClose={() => setAdding(false)} />
       )}
     </View>
   );

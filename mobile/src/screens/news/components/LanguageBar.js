@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { FilterChips } from '@/components/FilterChips';
 import { IconText } from '@/components/IconText';
+import { useReadsOriginal } from '@/hooks/useReaderLanguage';
 import { languageName } from '@/i18n/format';
-import { useReadsOriginal } from '../hooks/useReadsOriginal';
 
 /** Says where the shown text comes from, and switches between the article's languages. */
 export function LanguageBar({ article, language, onChange }) {
@@ -31,7 +31,7 @@ export function LanguageBar({ article, language, onChange }) {
         />
       )}
       {translation?.outdated && <Banner tone="warning" message={t('note.outdated')} action={showOriginal} />}
-      {translation?.machine && <Banner tone="draft" icon={Bot} message={t('note.machine')} />}
+      {translation?.machine && <Banner tone="draft" icon={Bot} message={t('translations:machine')} />}
     </View>
   );
 }

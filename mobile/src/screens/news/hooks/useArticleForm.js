@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { newArticleSchema } from '#domain/schemas/news.js';
 import { useDraft } from '@/hooks/useDraft';
+import { useReaderLanguage } from '@/hooks/useReaderLanguage';
 import { schemaResolver } from '@/i18n/validation';
 import { newId } from '@/platform/ids';
 import { blankValues, toInput, valuesOf } from './articleValues';
 import { useArticleSaver } from './useArticleSaver';
 import { draftKeyOf } from './useAutosave';
-import { useReaderLanguage } from './useReadsOriginal';
 
 /** The form and its saver, started from the article and from what was left unsent on this device. */
 export function useArticleForm(article) {

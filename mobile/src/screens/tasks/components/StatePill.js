@@ -7,6 +7,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Send from 'lucide-react-native/icons/send';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -28,6 +29,7 @@ export const STATE_LOOKS = {
   refused: { tone: 'danger', icon: TriangleAlert },
   draft: { tone: 'draft', icon: Pencil },
   scheduled: { tone: 'draft', icon: CalendarClock },
+  repeating: { tone: 'draft', icon: Repeat },
   paused: { tone: 'warning', icon: Pause },
   sent: { tone: 'accent', icon: Send },
   closed: { tone: 'muted', icon: Lock },
@@ -41,11 +43,23 @@ export function labelOfAssignment({ state, late, counted, reopenedAt }, open = '
   return reopenedAt ? 'reopened' : open;
 }
 
+/** The word for a task as its sender follows it. */
+export function labelOfSending({ status, repeat, progress, dueAt, dueLocal }) {
+  if (status === 'scheduled' && repeat) return 'repeating';
+  if (status !== 'sent' || !progress?.assigned) return status;
+  if (progress.done >= progress.assigned) return 'done';
+  // A local deadline has passed everywhere once it has in the last time zone.
+  const deadline = dueAt ?? (dueLocal && `${dueLocal}:00-12:00`);
+  return deadline && Date.parse(deadline) < Date.now() ? 'overdue' : status;
+}
+
 /** The word for a task as its reader has it, counting what still lies on this device. */
-export function labelOfTask({ assignment, status }, { completion, refusal }, online) {
+export function labelOfTask(task, { completion, refusal }, online) {
+  const { assignment, status } = task;
   if (refusal) return 'refused';
   if (completion) return online && !completion.failures ? 'done' : 'waiting';
-  if (!assignment || (status === 'closed' && assignment.state !== 'done')) return status;
+  if (!assignment) return labelOfSending(task);
+  if (status === 'closed' && assignment.state !== 'done') return status;
   return labelOfAssignment(assignment, 'open');
 }
 

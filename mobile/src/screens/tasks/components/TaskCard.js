@@ -15,7 +15,7 @@ import { useOnline } from '@/hooks/useOnline';
 import { formatNumber, formatRelative } from '@/i18n/format';
 
 import { useUnsentWork } from '../hooks/useUnsentWork';
-import { labelOfTask, StatePill } from './StatePill';
+import { labelOfSending, labelOfTask, StatePill } from './StatePill';
 import { TaskFacts } from './TaskFacts';
 
 function Contents({ task, checkedIds }) {
@@ -66,7 +66,7 @@ export function TaskCard({ task, asOwner, onPress }) {
         <Text variant="strong" language={task.shownLanguage} numberOfLines={3} className="flex-1">
           {task.title}
         </Text>
-        <StatePill state={asOwner ? task.status : labelOfTask(task, unsent, online)} />
+        <StatePill state={asOwner ? labelOfSending(task) : labelOfTask(task, unsent, online)} />
       </View>
       <TaskFacts task={task} assignment={assignment} />
       {asOwner && task.progress && <Score progress={task.progress} detail={formatRelative(task.sentAt)} />}

@@ -1,4 +1,5 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -7,8 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { isPerLocation } from '#domain/tasks.js';
 
 import { IconText } from '@/components/IconText';
-import { describeRepeat } from '@/components/tasks/repeatText';
-import { formatDateTime } from '@/i18n/format';
+import { formatDate, formatDateTime } from '@/i18n/format';
+
+import { daysLater, describeRepeat, timeOfDay } from './repeatText';
 
 const WITH_WEEKDAY = { weekday: 'short' };
 
@@ -29,13 +31,29 @@ function Deadline({ task, assignment }) {
   );
 }
 
+function Series({ repeat }) {
+  const { t } = useTranslation('tasks');
+  const { dueAfterDays, dueTime, until } = repeat;
+  return (
+    <>
+      <IconText icon={Repeat}>{describeRepeat(t, repeat)}</IconText>
+      {dueTime && (
+        <IconText icon={Clock}>
+          {t('facts.runDue', { day: daysLater(t, dueAfterDays), time: timeOfDay(dueTime) })}
+        </IconText>
+      )}
+      {until && <IconText icon={CalendarX}>{t('facts.until', { day: formatDate(until) })}</IconText>}
+    </>
+  );
+}
+
 /** When a task is due or goes out, and who completes it. Without `assignment`, as its sender set it. */
 export function TaskFacts({ task, assignment }) {
   const { t } = useTranslation('tasks');
   return (
     <>
       <Deadline task={task} assignment={assignment} />
-      {task.repeat && <IconText icon={Repeat}>{describeRepeat(t, task.repeat)}</IconText>}
+      {task.repeat && <Series repeat={task.repeat} />}
       {task.nextRunAt && task.status === 'scheduled' && (
         <IconText icon={CalendarClock}>
           {t('facts.sends', { when: formatDateTime(task.nextRunAt, WITH_WEEKDAY) })}

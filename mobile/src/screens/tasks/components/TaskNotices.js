@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { locationIdOf } from '@/api/taskWork';
 import { Banner } from '@/components/Banner';
-import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { formatDateTime } from '@/i18n/format';
 import { personName } from '@/i18n/people';
 
@@ -59,21 +58,4 @@ export function TaskNotices({ task, work }) {
         ))}
     </>
   );
-}
-
-/** How the person's own completion stands. It takes the place of the button, where their eyes are. */
-export function Outcome({ state, work: { unsent, canWork, discardRefused } }) {
-  const { t } = useTranslation('tasks');
-  if (unsent.refusal) {
-    const onPress = async () => (await confirmDiscard()) && discardRefused();
-    return (
-      <Banner
-        tone="danger"
-        message={t('work.refused', { reason: unsent.refusal.message })}
-        action={!canWork && { label: t('common:discard.confirm'), onPress }}
-      />
-    );
-  }
-  if (state === 'waiting') return <Banner tone="warning" icon={CloudUpload} message={t('work.waiting')} />;
-  return <Banner tone="success" message={t('work.finished')} />;
 }

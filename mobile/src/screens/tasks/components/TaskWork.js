@@ -3,34 +3,13 @@ import { View } from 'react-native';
 
 import { responseStepOf } from '@/api/formFiles';
 import { locationIdOf } from '@/api/taskWork';
-import { CheckboxField } from '@/components/fields/CheckboxField';
 import { ChoiceField } from '@/components/fields/ChoiceField';
 import { FormFields } from '@/components/forms/FormFields';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useAnswers } from '@/hooks/useAnswers';
 
-/** Without `onToggle` it only shows what was ticked. */
-function Checklist({ items, checkedIds, missingIds = [], onToggle, anchor }) {
-  const { t } = useTranslation('tasks');
-  if (!items.length) return null;
-  return (
-    <Section title={t('checklist')}>
-      {items.map(({ id, text, required }) => (
-        <View key={id} ref={anchor?.(id)} collapsable={false}>
-          <CheckboxField
-            label={text}
-            hint={required && onToggle ? t('required') : undefined}
-            value={checkedIds.includes(id)}
-            onChange={() => onToggle(id)}
-            error={missingIds.includes(id) ? t('problems.tickMissing') : undefined}
-            disabled={!onToggle}
-          />
-        </View>
-      ))}
-    </Section>
-  );
-}
+import { Checklist, FixedChecklist } from './Checklist';
 
 function TaskForm(fields) {
   const { title, description, shownLanguage } = fields.fill.form;
@@ -53,7 +32,7 @@ function UnsentAnswer({ task: { locations, checklist, form }, entry }) {
   return (
     <>
       {location && (checklist.length > 0 || response) && <Text variant="heading">{location.name}</Text>}
-      <Checklist items={checklist} checkedIds={entry.checkedIds} />
+      <FixedChecklist items={checklist} checkedIds={entry.checkedIds} />
       {response && <UnsentForm form={form} values={response.values} />}
     </>
   );
@@ -83,15 +62,8 @@ export function TaskWork({ task, work, anchor, scrollRef }) {
           />
         </View>
       )}
-      {showsCurrent && (
-        <Checklist
-          items={checklist}
-          checkedIds={work.checkedIds}
-          missingIds={work.missingIds}
-          onToggle={editable ? work.toggle : undefined}
-          anchor={anchor}
-        />
-      )}
+      {editable && <Checklist items={checklist} work={work} anchor={anchor} />}
+      {!editable && showsCurrent && <FixedChecklist items={checklist} checkedIds={work.checkedIds} />}
       {showsCurrent && showsForm && <TaskForm fill={fill} scrollRef={scrollRef} disabled={!editable} />}
       {unsentAnswers.map((entry) => (
         <UnsentAnswer key={entry.id} task={task} entry={entry} />

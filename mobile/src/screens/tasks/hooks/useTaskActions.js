@@ -11,14 +11,14 @@ import { wasSent } from '#domain/tasks.js';
 import { useDeleteTask, useTaskTransition } from '@/api/tasks';
 import { confirm } from '@/utils/confirm';
 
-/** What an owner can do with a task, as an ActionMenu's entries. */
+/** What an owner can do with a task: an ActionMenu's `actions`, and until it has gone out the `main` one of them. */
 export function useTaskActions(task) {
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const { id, status, repeat } = task;
   const transition = useTaskTransition(id);
   const deletion = useDeleteTask();
-  if (!task.canManage) return [];
+  if (!task.canManage) return { actions: [] };
 
   const final = (name, icon, act) => ({
     label: t(`actions.${name}`),
@@ -36,23 +36,23 @@ export function useTaskActions(task) {
   const close = () => transition.mutate('close');
   const compose = (params) => () => navigation.navigate('TaskComposer', params);
 
-  return [
-    status !== 'closed' && { label: t('common:edit'), icon: Pencil, onPress: compose({ id }) },
+  const change = (name, icon) => ({
+    label: t(`actions.${name}`),
+    icon,
+    onPress: () => transition.mutate(name),
+  });
+  const edit = { label: t('common:edit'), icon: Pencil, onPress: compose({ id }) };
+  const resume = change('resume', Play);
+
+  const actions = [
+    status !== 'closed' && edit,
     { label: t('actions.duplicate'), icon: Copy, onPress: compose({ copyOf: id }) },
-    repeat &&
-      status === 'scheduled' && {
-        label: t('actions.pause'),
-        icon: Pause,
-        onPress: () => transition.mutate('pause'),
-      },
-    status === 'paused' && {
-      label: t('actions.resume'),
-      icon: Play,
-      onPress: () => transition.mutate('resume'),
-    },
+    repeat && status === 'scheduled' && change('pause', Pause),
+    status === 'paused' && resume,
     status === 'sent' && final('close', Lock, close),
     repeat && (status === 'scheduled' || status === 'paused') && final('end', Lock, close),
     !wasSent(task) &&
       final('delete', Trash2, () => deletion.mutate(id, { onSuccess: () => navigation.goBack() })),
   ];
+  return { actions, main: { draft: edit, scheduled: edit, paused: resume }[status] };
 }

@@ -3,14 +3,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FREQUENCIES } from '#domain/tasks.js';
 
+import { ChipChoiceField } from '@/components/fields/ChipChoiceField';
+import { DateField } from '@/components/fields/DateField';
+import { SelectField } from '@/components/fields/SelectField';
 import { useMembership } from '@/hooks/useSession';
 import { formatDateTime, formatNumber } from '@/i18n/format';
 
-import { ChipChoiceField } from '../fields/ChipChoiceField';
-import { DateField } from '../fields/DateField';
-import { SelectField } from '../fields/SelectField';
+import { daysLater, describeRepeat, weekdayName } from '../repeatText';
 import { FoldedFields } from './FoldedFields';
-import { describeRepeat, weekdayName } from './repeatText';
 
 const countTo = (last) => Array.from({ length: last }, (_, index) => index + 1);
 const DAYS_TO_FINISH = [0, 1, 2, 3, 4, 5, 6, 7, 14, 28];
@@ -21,7 +21,6 @@ function RepeatFields({ control, frequency }) {
   const { t } = useTranslation('tasks');
   const { timeZone } = useMembership();
   const field = (name) => ({ control, name: `repeat.${name}`, label: t(`repeat.labels.${name}`) });
-  const dayLabel = (count) => (count ? t('repeat.daysLater', { count }) : t('repeat.sameDay'));
   return (
     <>
       <ChipChoiceField
@@ -39,7 +38,10 @@ function RepeatFields({ control, frequency }) {
         />
       )}
       <DateField {...field('time')} mode="time" hint={t('repeat.timeHint', { zone: timeZone })} />
-      <SelectField {...field('dueAfterDays')} options={optionsOf(DAYS_TO_FINISH, dayLabel)} />
+      <SelectField
+        {...field('dueAfterDays')}
+        options={optionsOf(DAYS_TO_FINISH, (count) => daysLater(t, count))}
+      />
       <DateField {...field('dueTime')} mode="time" hint={t('composer.localHint')} clearable />
       <DateField {...field('until')} clearable />
     </>

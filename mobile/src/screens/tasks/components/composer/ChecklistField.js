@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TASK_LIMITS } from '#domain/tasks.js';
 
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Field, splitFieldProps } from '@/components/fields/Field';
+import { formField } from '@/components/fields/formField';
+import { TextField } from '@/components/fields/TextField';
+import { IconButton } from '@/components/IconButton';
 import { newId } from '@/platform/ids';
-
-import { Button } from '../Button';
-import { Chip } from '../Chip';
-import { Field, splitFieldProps } from '../fields/Field';
-import { formField } from '../fields/formField';
-import { TextField } from '../fields/TextField';
-import { IconButton } from '../IconButton';
 
 /** The value is an array of `{ id, text, required }`. */
 export const ChecklistField = formField(function ChecklistField(props) {

@@ -2,11 +2,11 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SelectField } from '@/components/fields/SelectField';
+import { SwitchField } from '@/components/fields/SwitchField';
+import { PeopleField } from '@/components/people/PeopleField';
 import { useUser } from '@/hooks/useSession';
 
-import { SelectField } from '../fields/SelectField';
-import { SwitchField } from '../fields/SwitchField';
-import { PeopleField } from '../people/PeopleField';
 import { FoldedFields } from './FoldedFields';
 
 const REMINDERS = [null, 60, 180, 24 * 60, 48 * 60];

@@ -1,15 +1,10 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isEmptyAudience } from '#domain/audiences.js';
-import { COMPLETIONS } from '#domain/tasks.js';
-
 import { useSavedAudiences } from '@/api/audiences';
-
-import { AudienceField } from '../audience/AudienceField';
 import { Chip, ChipRow } from '../Chip';
-import { ChoiceField } from '../fields/ChoiceField';
 import { formField } from '../fields/formField';
+import { AudienceField } from './AudienceField';
 
 const SHORTCUTS = 6;
 
@@ -35,13 +30,3 @@ export const RecipientsField = formField(function RecipientsField(props) {
     </View>
   );
 });
-
-export function CompletionField({ control }) {
-  const { t } = useTranslation('tasks');
-  const options = COMPLETIONS.map((value) => ({
-    value,
-    label: t(`completion.${value}`),
-    description: t(`completion.${value}Hint`),
-  }));
-  return <ChoiceField control={control} name="completion" label={t('completion.label')} options={options} />;
-}

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { SettingsRow } from '../SettingsRow';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { SettingsRow } from '@/components/SettingsRow';
 
 /** Fields that most tasks leave alone, behind a row that sums them up. A problem in one of `names` opens it. */
 export function FoldedFields({ control, names, icon, title, summary, children }) {

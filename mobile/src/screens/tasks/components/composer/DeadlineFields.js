@@ -1,17 +1,24 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/Banner';
+import { DateField } from '@/components/fields/DateField';
+import { SwitchField } from '@/components/fields/SwitchField';
 import { toWallClock } from '@/utils/wallClock';
 
-import { DateField } from '../fields/DateField';
-import { SwitchField } from '../fields/SwitchField';
+const WATCHED = ['isLocal', 'dueAt', 'dueLocal', 'timing', 'sendAt'];
 
 /** One instant for everyone, or the same wall-clock time in each zone. Switching keeps the time that shows. */
-export function DeadlineFields({ form: { control, setValue } }) {
+export function DeadlineFields({ form: { control, setValue }, isSent }) {
   const { t } = useTranslation('tasks');
-  const [isLocal, dueAt, dueLocal] = useWatch({ control, name: ['isLocal', 'dueAt', 'dueLocal'] });
+  const [isLocal, dueAt, dueLocal, timing, sendAt] = useWatch({ control, name: WATCHED });
+  const [openedAt] = useState(() => new Date());
   const name = isLocal ? 'dueLocal' : 'dueAt';
+  const deadline = isLocal ? dueLocal : dueAt;
+  const goesOutAt = timing === 'later' && sendAt ? new Date(sendAt) : openedAt;
+  const isPast = !isSent && Boolean(deadline) && new Date(deadline) < goesOutAt;
 
   function carryOver(toLocal) {
     if (toLocal) setValue('dueLocal', dueAt && toWallClock(dueAt));
@@ -28,6 +35,7 @@ export function DeadlineFields({ form: { control, setValue } }) {
         label={t('composer.deadline')}
         clearable
       />
+      {isPast && <Banner tone="warning" message={t('composer.pastDeadline')} />}
       <SwitchField
         control={control}
         name="isLocal"

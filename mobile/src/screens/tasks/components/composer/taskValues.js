@@ -3,6 +3,8 @@ import { audience, instant } from '#domain/schemas/common.js';
 import { taskChangesSchema } from '#domain/schemas/tasks.js';
 import { problem } from '#domain/validation.js';
 
+import { isUnwritten, writtenItems } from './taskTranslations';
+
 // A composer's values are a task's input, plus `timing` (now, later or repeat) and `isLocal` for the deadline.
 // What those two switch off is kept, in case they are switched back.
 
@@ -51,21 +53,21 @@ export function valuesOf(task) {
   };
 }
 
-/** A new task like this one, without its dates. */
-export const copiedValues = (task) => ({
+/** A new task like this one, by `authorId` and without its dates. */
+export const copiedValues = (task, authorId) => ({
   ...valuesOf(task),
   timing: task.repeat ? 'repeat' : 'now',
   dueAt: null,
   dueLocal: null,
   sendAt: null,
-  coOwnerIds: task.coOwners.map(({ userId }) => userId),
+  coOwnerIds: task.coOwners.map(({ userId }) => userId).filter((id) => id !== authorId),
 });
 
 export function toInput({ timing, isLocal, ...values }) {
-  const checklist = values.checklist.filter(({ text }) => text.trim());
+  const checklist = writtenItems(values.checklist);
   const isListed = (item) => checklist.some(({ id }) => id === item.id);
   const translations = Object.entries(values.translations)
-    .filter(([tag]) => tag !== values.language)
+    .filter(([tag, wording]) => tag !== values.language && !isUnwritten(values, wording))
     .map(([tag, wording]) => [tag, { ...wording, checklist: wording.checklist?.filter(isListed) }]);
   const repeats = timing === 'repeat';
   return {
@@ -80,6 +82,9 @@ export function toInput({ timing, isLocal, ...values }) {
   };
 }
 
+// The server would send it at once, which is not what "Schedule" promises.
+const isAhead = (time) => !time || new Date(time) > Date.now();
+
 /** A draft may lack these; a task that is to go out may not. */
 export const sendableSchema = taskChangesSchema.shape({
   audience: audience().test(
@@ -88,6 +93,8 @@ export const sendableSchema = taskChangesSchema.shape({
     (value) => !isEmptyAudience(value),
   ),
   sendAt: instant().when('timing', ([timing], time) =>
-    timing === 'later' ? time.required() : time.nullable(),
+    timing === 'later'
+      ? time.required().test('future', problem('tasks:composer.pastSending'), isAhead)
+      : time.nullable(),
   ),
 });
