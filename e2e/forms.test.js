@@ -4,6 +4,7 @@ import { after } from 'node:test';
 import { LIMITS } from '#domain/limits.js';
 import { picture } from '#testing/pictures.js';
 import { startTranslator } from '#testing/translator.js';
+import { chooseFile } from './support/gestures.js';
 import {
   assertAccessible,
   fill,
@@ -15,6 +16,7 @@ import {
   test,
   useApp,
 } from './support/index.js';
+import { pressKeyOn } from './support/keyboard.js';
 
 const translator = await startTranslator();
 after(translator.close);
@@ -39,11 +41,6 @@ async function addField(page, type, question) {
   await press(page, 'Add field');
   await page.getByRole('dialog').getByRole('button', { name: type }).click();
   await fill(page, 'Question', question);
-}
-
-async function chooseFile(page, button, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
-  await chooser.setFiles(file);
 }
 
 test('acceptance 7: after a field is added, old responses show version 1 and new ones version 2', async () => {
@@ -116,7 +113,7 @@ test('a manager builds, reorders, translates and previews a form with a conditio
     .click();
   await fill(page, 'Damaged', 'Beschädigt');
   await press(page, 'Draft by machine');
-  await see(page, /^Drafted by machine/);
+  await see(page, 'Drafted: German.');
   await press(page, 'Preview');
   await press(page, 'German', 'tab');
   await seeNo(page, '[de] The damage');
@@ -135,6 +132,36 @@ test('a manager builds, reorders, translates and previews a form with a conditio
     ],
   );
   assert.deepEqual([crates.min, photo.showIf, others], [0.5, { fieldId: state.id, equals: 'Damaged' }, []]);
+});
+
+test('choices, a date and a bounded number are filled in with the keyboard alone', async () => {
+  const { manager, mia, publish } = await addTeam();
+  const form = await publish({
+    title: 'Delivery',
+    fields: [
+      { id: 'state', type: 'singleChoice', label: 'State', options: ['Good', 'Damaged'] },
+      { id: 'faults', type: 'multipleChoice', label: 'Faults', options: ['Wet', 'Warm', 'Crushed'] },
+      { id: 'day', type: 'date', label: 'Day' },
+      { id: 'crates', type: 'number', label: 'Crates', min: 1, max: 9 },
+    ],
+  });
+  const page = await open(mia, { path: `/forms/${form.id}` });
+  await pressKeyOn(page, 'Space', 'radio', 'Damaged');
+  await pressKeyOn(page, 'Space', 'checkbox', 'Wet');
+  await pressKeyOn(page, 'Space', 'checkbox', 'Crushed');
+  await page.keyboard.press('Tab');
+  // Day and month are alike, since their order is the browser's.
+  await page.keyboard.type('03032027');
+  await pressKeyOn(page, '1', 'textbox', 'Crates');
+  await page.keyboard.type('2');
+  await pressKeyOn(page, 'Enter', 'button', 'Submit');
+  await page.locator('[aria-label="Crates"][aria-invalid="true"]:focus').waitFor();
+  await page.keyboard.press('End');
+  await page.keyboard.press('Backspace');
+  await pressKeyOn(page, 'Enter', 'button', 'Submit');
+  await see(page, 'Response sent');
+  const [{ answers }] = (await manager.get(`/forms/${form.id}/responses`)).items;
+  assert.deepEqual(answers, { state: 'Damaged', faults: ['Wet', 'Crushed'], day: '2027-03-03', crates: 1 });
 });
 
 test('a form with a photo and a signature outlasts a reload, is filled offline, and arrives once', async () => {

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { picture } from '#testing/pictures.js';
 import { startTranslator } from '#testing/translator.js';
+import { chooseFile } from './support/gestures.js';
 import {
   assertAccessible,
   fill,
@@ -36,11 +37,6 @@ async function downloaded(page, start) {
   return readFile(await download.path(), 'utf8');
 }
 
-async function choose(page, button, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
-  await chooser.setFiles(file);
-}
-
 test('acceptance check 2: an article for Store 12 reaches its member and nobody else', async () => {
   const org = await server.addOrganization();
   const [store, other] = [await org.addGroup('Store 12'), await org.addGroup('Store 14')];
@@ -54,7 +50,7 @@ test('acceptance check 2: an article for Store 12 reaches its member and nobody 
   await manager.keyboard.press('Shift+Home');
   await press(manager, 'Bold');
   await manager.keyboard.press('Control+End');
-  await choose(manager, 'Insert picture', {
+  await chooseFile(manager, 'Insert picture', {
     name: 'shelf.png',
     mimeType: 'image/png',
     buffer: await picture(),
@@ -142,7 +138,7 @@ test('a policy is translated, read in three languages, followed up, and confirme
   const xliff = await downloaded(lead, () => tap(lead, 'Export XLIFF for an agency'));
   await press(lead, 'Save translation');
   const arabic = xliff.replace('"pl"', '"ar"').replaceAll('</source>', '</source><target>لا تخمّن</target>');
-  await choose(lead, 'Import XLIFF', {
+  await chooseFile(lead, 'Import XLIFF', {
     name: 'ar.xlf',
     mimeType: 'application/xml',
     buffer: Buffer.from(arabic),
