@@ -8,7 +8,7 @@ import { getBreakdown, getReach } from './reach.js';
 
 // Both files are made from the services behind the screens, so that they can tell no more than those.
 
-const ROWS_AT_ONCE = 5000;
+const ROWS_AT_ONCE = 1000;
 
 async function begin({ actor, transact }, id, subject) {
   const { article } = await transact(async (ctx) => {
@@ -17,7 +17,8 @@ async function begin({ actor, transact }, id, subject) {
     return loaded;
   });
   const t = wordingForActor(actor);
-  const word = (key) => t(`news:csv.${key}`);
+  const words = t('news:csv', { returnObjects: true });
+  const word = (key) => words[key];
   const read = (service, query) => transact((ctx) => service(ctx, id, query), { readOnly: true });
   return {
     article,
