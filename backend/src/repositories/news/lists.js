@@ -4,8 +4,8 @@ import { itemCardColumns, namesAsOwner } from '../items/items.js';
 import { andIf, anyOf, countForEach, firstOf, holdsWords, rowsOf } from '../shared/sql.js';
 import { tallyOf } from './tallies.js';
 
-/** Only a reader's newest articles count as unread, so that the badge costs the same after years. */
-const UNREAD_WINDOW = 200;
+/** The badge shows "99+" from here on, so counting stops. */
+const MOST_UNREAD = 100;
 
 /** The parts of the list, from the top. */
 const SHELF = { awaited: 2, pinned: 1, rest: 0 };
@@ -98,20 +98,22 @@ export function listPublished(ctx, options) {
 export const searchPublished = (ctx, options) =>
   cardsOf(ctx, newestPublished(ctx.actor, options, matches('a.item_id', options.q)), options);
 
-/** Nobody needs to read what they wrote themselves. CASE looks the author up only for what is unread. */
-const unread = (actor) => sql`(
-  select * from ${feedOf(actor, { kind: 'article', as: 'reader', limit: UNREAD_WINDOW })} recent
-  where case when ${readAt(actor, 'recent.item_id')} is null
-    then (select i.author_id from items i where i.id = recent.item_id) <> ${actor.userId} end)`;
+/** Nobody needs to read what they wrote themselves. What the actor has read or written is hashed once. */
+const isUnread = ({ orgId, userId }) => sql`a.item_id not in (
+  select article_id from article_reads where user_id = ${userId}
+  union all select id from items where org_id = ${orgId} and author_id = ${userId} and kind = 'article')`;
+
+const unread = (actor, page, where = sql``) =>
+  feedOf(actor, { kind: 'article', as: 'reader', ...page, where: sql`${isUnread(actor)} ${where}` });
 
 export function listUnread(ctx, options) {
-  const rows = sql`(select * from ${unread(ctx.actor)} u
-    where true ${andIf(options.q, (q) => matches('u.item_id', q))})`;
-  return cardsOf(ctx, firstRows(onOneShelf(rows), options), options);
+  const page = { before: options.before?.slice(1), limit: options.limit };
+  const found = andIf(options.q, (q) => matches('a.item_id', q));
+  return cardsOf(ctx, onOneShelf(unread(ctx.actor, page, found)), options);
 }
 
 export const countUnreadArticles = ({ db }, actors) =>
-  countForEach(db, actors, (actor) => sql`select count(*) from ${unread(actor)} u`);
+  countForEach(db, actors, (actor) => sql`select count(*) from ${unread(actor, { limit: MOST_UNREAD })} u`);
 
 /** The actor's own drafts, scheduled or archived articles, last changed first. */
 export function listUnpublished(ctx, options) {
