@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 import { migrate } from './migrate.js';
 import { openNotifications } from './notifications.js';
+import { PLANNER_SETTINGS } from './planner.js';
 import { bypassesRowSecurity } from './restrictedRole.js';
 import { createTransact } from './transact.js';
 
@@ -18,8 +19,8 @@ function openPostgres({ databaseUrl, databasePoolSize }) {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
-  // Compiling a query costs more than any of ours takes to run.
-  const pool = new pg.Pool({ ...connection, max: databasePoolSize, pipeline: true, options: '-c jit=off' });
+  const options = PLANNER_SETTINGS.map((setting) => `-c ${setting}`).join(' ');
+  const pool = new pg.Pool({ ...connection, max: databasePoolSize, pipeline: true, options });
   return {
     pool,
     close: () => pool.end(),

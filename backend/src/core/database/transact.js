@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { PLAN_ANEW } from './planner.js';
 import { createQueryBuilder } from './queryBuilder.js';
 import { RESTRICTED_ROLE } from './restrictedRole.js';
 
@@ -12,7 +13,7 @@ const statementNames = new Map();
 function statementName(text, values) {
   if (!values?.length || values.length > MAX_PREPARED_PARAMETERS) return undefined;
   if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
-    statementNames.set(text, `s${statementNames.size}`);
+    statementNames.set(text, text.includes(PLAN_ANEW) ? undefined : `s${statementNames.size}`);
   }
   return statementNames.get(text);
 }

@@ -1,16 +1,15 @@
 import { sql } from 'kysely';
 import { countedLanguage, isActive, isPlaced } from '../members/people.js';
-import { anyOf, firstOf, rowsOf } from '../shared/sql.js';
+import { anyOf, firstOf, plannedAnew, rowsOf } from '../shared/sql.js';
 
 /** A subquery with the membership of every active person whom the audience reaches, once each. */
 export function recipientsOf({ orgId, now }, { allOrg, groupIds, userIds }) {
-  const members = sql`select m.* from memberships m where m.org_id = ${orgId} and ${isActive(now)}`;
-  const named = sql`m.user_id in (
+  const named = sql`exists (select from (
     select user_id from group_members where org_id = ${orgId} and group_id = ${anyOf(groupIds)} and ${isPlaced(now)}
-    union all select unnest(${userIds}::uuid[]))`;
-  return allOrg
-    ? sql`(${members} and m.role <> 'partner' union all ${members} and m.role = 'partner' and ${named})`
-    : sql`(${members} and ${named})`;
+    union select user_id from memberships where org_id = ${orgId} and user_id = ${anyOf(userIds)}) named
+    where named.user_id = m.user_id)`;
+  return sql`(select m.* ${plannedAnew} from memberships m where m.org_id = ${orgId} and ${isActive(now)}
+    and ${allOrg ? sql`(m.role <> 'partner' or ${named})` : named})`;
 }
 
 export const countRecipients = (ctx, audience) =>

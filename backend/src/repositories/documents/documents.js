@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { foldText } from '#domain/text.js';
 import { readableBy } from '../items/access.js';
 import { itemColumns } from '../items/items.js';
+import { firstAmong } from '../shared/pages.js';
 import { andIf, anyOf, firstOf, holdsWords, json, rowsOf } from '../shared/sql.js';
 
 const withItem = (
@@ -10,8 +11,9 @@ const withItem = (
 ) => sql`select ${itemColumns(ctx)}, d.folder, d.title, d.sort_title, d.file, d.updated_at
   from ${source} d join items i on i.id = d.id`;
 
-const readableDocuments = ({ orgId, principals }) => sql`documents d where d.org_id = ${orgId} and d.id in (
-  select item_id from audience_rows
+const FEW_DOCUMENTS = 300;
+
+const readableIds = ({ orgId, principals }) => sql`(select item_id as id from audience_rows
   where org_id = ${orgId} and kind = 'document' and principal_id = ${anyOf(principals)})`;
 
 export const findReadableDocument = (ctx, id) =>
@@ -21,18 +23,25 @@ export const findReadableDocument = (ctx, id) =>
   );
 
 export function listDocuments(ctx, { q, folder, after, limit }) {
-  const page = sql`(select d.* from ${readableDocuments(ctx.actor)}
-    ${andIf(folder !== undefined, () => sql`d.folder = ${folder}`)}
-    ${andIf(q, () => holdsWords(sql`d.sort_title || ' ' || d.sort_folder`, q))}
-    ${andIf(after, ([title, id]) => sql`(d.sort_title, d.id) > (${title}, ${id})`)}
-    order by d.sort_title, d.id limit ${limit})`;
+  const page = firstAmong({
+    rows: sql`(select * from documents d where d.org_id = ${ctx.orgId}
+      ${andIf(folder !== undefined, () => sql`d.folder = ${folder}`)}
+      ${andIf(q, () => holdsWords(sql`d.sort_title || ' ' || d.sort_folder`, q))}
+      ${andIf(after, ([title, id]) => sql`(d.sort_title, d.id) > (${title}, ${id})`)})`,
+    key: 'id',
+    keys: readableIds(ctx.actor),
+    few: FEW_DOCUMENTS,
+    order: sql`r.sort_title, r.id`,
+    limit,
+  });
   return rowsOf(ctx.db, sql`${withItem(ctx, page)} order by d.sort_title, d.id`);
 }
 
 export const listFolders = (ctx, { after, limit }) =>
   rowsOf(
     ctx.db,
-    sql`select d.folder as name, d.sort_folder, count(*) as count from ${readableDocuments(ctx.actor)} and d.folder <> ''
+    sql`select d.folder as name, d.sort_folder, count(*) as count from documents d
+        where d.org_id = ${ctx.orgId} and d.id in ${readableIds(ctx.actor)} and d.folder <> ''
           ${andIf(after, ([sortName, name]) => sql`(d.sort_folder, d.folder) > (${sortName}, ${name})`)}
         group by d.sort_folder, d.folder order by d.sort_folder, d.folder limit ${limit}`,
   );

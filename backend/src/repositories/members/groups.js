@@ -11,8 +11,9 @@ export const listGroups = ({ db, orgId, now }, { ids, q, kind, parentId, include
     db,
     sql`select g.*,
           (select count(*) from groups c where c.parent_id = g.id and not c.archived) as child_count,
-          (select count(*) from group_members gm join memberships m using (org_id, user_id)
-           where gm.org_id = g.org_id and gm.group_id = g.id and ${isActive(now)}) as member_count
+          (select count(*) from group_members gm where gm.org_id = ${orgId} and gm.group_id = g.id and not exists (
+            select from memberships m where m.org_id = ${orgId} and m.user_id = gm.user_id and not ${isActive(now)}))
+            as member_count
         from groups g where g.org_id = ${orgId}
           ${andIf(!includeArchived, () => sql`not g.archived`)}
           ${andIf(ids, () => sql`g.id = ${anyOf(ids)}`)}

@@ -27,22 +27,24 @@ export const findInvitee = (ctx, email) => firstOf(ctx.db, sql`${invitees(ctx)} 
 
 export const findMemberByEmail = (ctx, email) => firstOf(ctx.db, sql`${members(ctx)} and m.email = ${email}`);
 
-/** Members and open invites as one list, by name. */
+/** Members and open invites as one list, by name. The page's keys are found first, as an index alone can give them. */
 export function listRoster(ctx, { q, role, status: wanted, groupId, after, limit }) {
-  const page = (source, key, statusOf, inGroup) => sql`(${source}
-    ${andIf(q, () => holdsWords(sql`m.sort_name || ' ' || coalesce(m.email, '')`, q))}
-    ${andIf(role, () => sql`m.role = ${role}`)}
-    ${andIf(wanted, () => sql`${statusOf} = ${wanted}`)}
-    ${andIf(groupId, inGroup)}
-    ${andIf(after, ([name, id]) => sql`(m.sort_name, ${key}) > (${name}, ${id})`)}
-    order by m.sort_name, ${key} limit ${limit})`;
+  const page = (source, key, hasStatus, inGroup) => sql`(${source} and ${key} = any(array(
+    select m.key from (${source}
+      ${andIf(q, () => holdsWords(sql`m.sort_name || ' ' || coalesce(m.email, '')`, q))}
+      ${andIf(role, () => sql`m.role = ${role}`)}
+      ${andIf(wanted, () => hasStatus[wanted] ?? sql`false`)}
+      ${andIf(groupId, inGroup)}
+      ${andIf(after, ([name, id]) => sql`(m.sort_name, ${key}) > (${name}, ${id})`)}) m
+    order by m.sort_name, m.key limit ${limit})))`;
+  const active = isActive(ctx.now);
   const memberInGroup = () => inGroups(ctx.orgId, 'm.user_id', [groupId]);
   const inviteeInGroup = () =>
     sql`m.group_ids && array(select id from groups where org_id = ${ctx.orgId} and ${groupId} = any(path))`;
   return rowsOf(
     ctx.db,
-    sql`${page(members(ctx), sql`m.user_id`, status(ctx.now), memberInGroup)}
-        union all ${page(invitees(ctx), sql`m.id`, sql`'invited'`, inviteeInGroup)}
+    sql`${page(members(ctx), sql`m.user_id`, { active, deactivated: sql`not ${active}` }, memberInGroup)}
+        union all ${page(invitees(ctx), sql`m.id`, { invited: sql`true` }, inviteeInGroup)}
         order by sort_name, key limit ${limit}`,
   );
 }

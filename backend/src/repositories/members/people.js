@@ -26,24 +26,29 @@ export const personJson = (now) => sql`case when ${isActive(now)}
 export const personOf = ({ orgId, now }, column) =>
   sql`(select ${personJson(now)} from memberships m where m.org_id = ${orgId} and m.user_id = ${sql.ref(column)})`;
 
+const membersOf = (orgId, groupIds) =>
+  sql`select user_id from group_members where org_id = ${orgId} and group_id = ${anyOf(groupIds)}`;
+
 /** Whether the person in `column` is in one of the groups, or in a group below one. */
 export const inGroups = (orgId, column, groupIds) =>
-  sql`${sql.ref(column)} in (select user_id from group_members where org_id = ${orgId} and group_id = ${anyOf(groupIds)})`;
+  sql`${sql.ref(column)} in (${membersOf(orgId, groupIds)})`;
 
 /** Whether the person in `column` lies in a scope from policies/people.js. */
 export const inScope = (orgId, column, scope) =>
   scope.everyone
     ? sql`true`
-    : sql`(${sql.ref(column)} = ${scope.userId} or ${inGroups(orgId, column, scope.groupIds)})`;
+    : sql`${sql.ref(column)} in (${membersOf(orgId, scope.groupIds)} union all select ${scope.userId}::uuid)`;
 
 export const searchPeople = ({ db, orgId, now }, { scope, q, roles, userIds, after, limit }) =>
   rowsOf(
     db,
-    sql`select ${personJson(now)} as person, m.sort_name from memberships m
-        where m.org_id = ${orgId} and ${isActive(now)} and ${inScope(orgId, 'm.user_id', scope)}
-          ${andIf(q, () => holdsWords(sql`m.sort_name`, q))}
-          ${andIf(roles, () => sql`m.role = any(${roles}::text[])`)}
-          ${andIf(userIds, () => sql`m.user_id = ${anyOf(userIds)}`)}
-          ${andIf(after, ([name, id]) => sql`(m.sort_name, m.user_id) > (${name}, ${id})`)}
-        order by m.sort_name, m.user_id limit ${limit}`,
+    sql`select ${personOf({ orgId, now }, 'found.user_id')} as person, sort_name from (
+          select m.user_id, m.sort_name from memberships m
+          where m.org_id = ${orgId} and ${isActive(now)} and ${inScope(orgId, 'm.user_id', scope)}
+            ${andIf(q, () => holdsWords(sql`m.sort_name`, q))}
+            ${andIf(roles, () => sql`m.role = any(${roles}::text[])`)}
+            ${andIf(userIds, () => sql`m.user_id = ${anyOf(userIds)}`)}
+            ${andIf(after, ([name, id]) => sql`(m.sort_name, m.user_id) > (${name}, ${id})`)}
+          order by m.sort_name, m.user_id limit ${limit}) found
+        order by sort_name, user_id`,
   );

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { countedLanguage } from '../members/people.js';
-import { anyOf, rowsOf } from '../shared/sql.js';
+import { anyOf, firstOf, rowsOf } from '../shared/sql.js';
 import { readersOf, withReads } from './readers.js';
 
 /** Stand where a location's id or a language would: for people without a location, and for those who came later. */
@@ -20,48 +20,52 @@ export const insertCohorts = (ctx, article, defaultLanguage) =>
         order by m.user_id, p.direct desc, p.sort_name, p.id) placed
       group by location_id, language`.execute(ctx.db);
 
-/** The current readers, as the parts that domain/news/cells.js takes. */
-export const listCohortParts = (ctx, article) =>
-  rowsOf(
-    ctx.db,
-    sql`select case when c.language is null then ${ADDED_LATER} else coalesce(c.location_id::text, ${NO_LOCATION}) end
-            as location, coalesce(c.language, ${ADDED_LATER}) as language,
-          count(c.user_id) as size, count(now.user_id) as recipients, count(now.read_at) as read
-        from (select location_id, language, unnest(user_ids) as user_id from article_cohorts
-            where article_id = ${article.id}) c
-          full join (select m.user_id, r.read_at from ${readersOf(ctx, article)} m ${withReads(article)}) now
-            on now.user_id = c.user_id
-        group by c.location_id, c.language order by 1, 2`,
-  );
+// What follows counts the rows of `readers`: everyone whom the article is for now, with their language and read.
+
+/** The parts that domain/news/cells.js takes. */
+const cohortParts = (article) => sql`
+  select case when c.language is null then ${ADDED_LATER} else coalesce(c.location_id::text, ${NO_LOCATION}) end
+      as location, coalesce(c.language, ${ADDED_LATER}) as language,
+    count(c.user_id) as size, count(readers.user_id) as recipients, count(read_at) as read
+  from (select location_id, language, unnest(user_ids) as user_id from article_cohorts where article_id = ${article.id}) c
+    full join readers on readers.user_id = c.user_id
+  group by c.location_id, c.language order by c.location_id, c.language`;
 
 /** By the groups as they are now. Someone in several locations counts in each. */
-export const countReadsByLocation = (ctx, article) =>
-  rowsOf(
-    ctx.db,
-    sql`select coalesce(p.id::text, ${NO_LOCATION}) as location, count(*) as recipients, count(r.user_id) as read
-        from ${readersOf(ctx, article)} m ${withReads(article)}
-          left join (${placements(ctx.orgId)}) p on p.user_id = m.user_id
-        group by p.id`,
-  );
+const byLocation = (orgId) => sql`
+  select coalesce(p.id::text, ${NO_LOCATION}) as location, count(*) as recipients, count(read_at) as read
+  from readers left join (${placements(orgId)}) p using (user_id) group by p.id`;
 
-export const countReadsByLanguage = (ctx, article, defaultLanguage) =>
-  rowsOf(
-    ctx.db,
-    sql`select ${countedLanguage(defaultLanguage)} as language, count(*) as recipients, count(r.user_id) as read
-        from ${readersOf(ctx, article)} m ${withReads(article)} group by 1`,
-  );
+const byLanguage = sql`select language, count(*) as recipients, count(read_at) as read from readers group by language`;
 
 /** Reads per period since publication. Periods are hours at first, and grow with the article's age. */
-export const countReadsOverTime = (ctx, article) =>
-  rowsOf(
-    ctx.db,
-    sql`select ${article.publishedAt}::timestamptz + hours * interval '1 hour' as "end", count(*) as read from (
-          select case when age < 48 then age + 1 when age < 24 * 30 then (age / 24 + 1) * 24
-            else (age / 168 + 1) * 168 end as hours
-          from ${readersOf(ctx, article)} m join article_reads r on r.article_id = ${article.id} and r.user_id = m.user_id,
-            lateral (select floor(date_part('epoch', r.read_at - ${article.publishedAt}::timestamptz) / 3600)::integer) a (age)
-        ) reads group by hours order by hours`,
+const byPeriod = ({ publishedAt }) => sql`
+  select ${publishedAt}::timestamptz + hours * interval '1 hour' as "end", sum(read) as read from (
+    select floor(date_part('epoch', read_at - ${publishedAt}::timestamptz) / 3600)::integer as age, count(*) as read
+    from readers where read_at is not null group by age) hourly,
+    lateral (select case when age < 48 then age + 1 when age < 24 * 30 then (age / 24 + 1) * 24
+      else (age / 168 + 1) * 168 end) period (hours)
+  group by hours order by hours`;
+
+/**
+ * Reads by period, and either by the `parts` of the audience at publication or, if readers are `named`, `byLocation`
+ * and `byLanguage`. One statement, so that the readers are found once.
+ */
+export async function countReads(ctx, article, { named, defaultLanguage }) {
+  const counts = named ? { byLocation: byLocation(ctx.orgId), byLanguage } : { parts: cohortParts(article) };
+  const columns = Object.entries({ ...counts, periods: byPeriod(article) }).map(
+    ([name, rows]) =>
+      sql`(select coalesce(json_agg(counted), '[]') from (${rows}) counted) as ${sql.id(name)}`,
   );
+  const { periods, ...cells } = await firstOf(
+    ctx.db,
+    sql`with readers as materialized (
+          select m.user_id, ${countedLanguage(defaultLanguage)} as language, r.read_at
+          from ${readersOf(ctx, article)} m ${withReads(article)})
+        select ${sql.join(columns)}`,
+  );
+  return { ...cells, periods: periods.map(({ end, read }) => ({ end: new Date(end), read })) };
+}
 
 export const listLocations = ({ db, orgId }, ids) =>
   rowsOf(

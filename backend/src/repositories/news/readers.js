@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { recipientsOf } from '../audiences/recipients.js';
+import { listNextIds, pageByName } from '../members/pages.js';
 import { countedLanguage, inScope, personJson } from '../members/people.js';
 import { andIf, firstOf, rowsOf } from '../shared/sql.js';
 
@@ -49,37 +50,28 @@ const STATES = {
   pending: { join: withAcknowledgements, is: sql`k.user_id is null` },
 };
 
-const readersIn = (
-  ctx,
-  article,
-  { state, scope },
-) => sql`${readersOf(ctx, article)} m ${STATES[state].join(article)}
-  where ${STATES[state].is} and ${inScope(ctx.orgId, 'm.user_id', scope)}`;
+const readersIn = (ctx, article, { state, scope }) => sql`(
+  select m.user_id from ${readersOf(ctx, article)} m ${STATES[state].join(article)}
+  where ${STATES[state].is} and ${inScope(ctx.orgId, 'm.user_id', scope)})`;
 
 /** The names of the locations of the membership aliased `m`. */
 const locationNames = sql`array(select g.name from group_members gm join groups g on g.id = gm.group_id
   where gm.org_id = m.org_id and gm.user_id = m.user_id and g.kind = 'location' and not g.archived
   order by g.sort_name)`;
 
-export const listReaders = (ctx, article, { state, scope, after, limit }) =>
-  rowsOf(
+export function listReaders(ctx, article, { state, scope, after, limit }) {
+  const { join, at } = STATES[state];
+  const page = pageByName(ctx.orgId, readersIn(ctx, article, { state, scope }), { after, limit });
+  return rowsOf(
     ctx.db,
-    sql`select ${personJson(ctx.now)} as person, m.sort_name, m.at, ${locationNames} as locations from (
-          select m.*, ${STATES[state].at ?? sql`null`} as at from ${readersIn(ctx, article, { state, scope })}
-            ${andIf(after, ([name, id]) => sql`(m.sort_name, m.user_id) > (${name}, ${id})`)}
-          order by m.sort_name, m.user_id limit ${limit}) m
-        order by m.sort_name, m.user_id`,
+    sql`select ${personJson(ctx.now)} as person, m.sort_name, ${locationNames} as locations,
+          ${at ? sql`(select ${at} from (select) one ${join(article)})` : sql`null`} as at
+        from ${page} m order by m.sort_name, m.user_id`,
   );
-
-export async function listReaderIds(ctx, article, { state, scope, after, limit }) {
-  const rows = await rowsOf(
-    ctx.db,
-    sql`select m.user_id from ${readersIn(ctx, article, { state, scope })}
-          ${andIf(after, () => sql`m.user_id > ${after}`)}
-        order by m.user_id limit ${limit}`,
-  );
-  return rows.map(({ userId }) => userId);
 }
+
+export const listReaderIds = (ctx, article, { state, scope, after, limit }) =>
+  listNextIds(ctx, readersIn(ctx, article, { state, scope }), { after, limit });
 
 /** Every record, also of earlier revisions and of people who have left. */
 export const listAcknowledgements = (ctx, id, { scope, after, limit }) =>

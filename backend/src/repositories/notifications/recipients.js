@@ -1,15 +1,10 @@
 import { sql } from 'kysely';
 import { recipientsOf } from '../audiences/recipients.js';
-import { andIf, anyOf, rowsOf } from '../shared/sql.js';
+import { listNextIds } from '../members/pages.js';
+import { anyOf, rowsOf } from '../shared/sql.js';
 
-export async function pageOfRecipientIds(ctx, audience, { after, limit }) {
-  const rows = await rowsOf(
-    ctx.db,
-    sql`select r.user_id from ${recipientsOf(ctx, audience)} r
-        where true ${andIf(after, () => sql`r.user_id > ${after}`)} order by r.user_id limit ${limit}`,
-  );
-  return rows.map((row) => row.userId);
-}
+export const pageOfRecipientIds = (ctx, audience, page) =>
+  listNextIds(ctx, recipientsOf(ctx, audience), page);
 
 /** Those of `userIds` whom `audience` reaches and who have not turned the topic off, with what words their push. */
 export const listWillingRecipients = (ctx, userIds, { audience, topic }) =>

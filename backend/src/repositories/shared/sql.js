@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { searchWords } from '#domain/text.js';
+import { PLAN_ANEW } from '#core/database/planner.js';
 
 /** pg would send a JavaScript array as a PostgreSQL one, so JSON goes as text. */
 export const json = (value) => sql`${JSON.stringify(value)}::jsonb`;
@@ -10,6 +11,9 @@ export const anyOf = (ids) => sql`any(${ids}::uuid[])`;
 /** Whether a column of folded text holds every word of the query. */
 export const holdsWords = (column, query) =>
   sql`${column} like all(${searchWords(query).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)}::text[])`;
+
+/** For SQL whose values decide between a store and the whole organization: no one plan suits both. */
+export const plannedAnew = sql.raw(PLAN_ANEW);
 
 /** A condition that applies only when `value` is given. */
 export const andIf = (value, condition) => (value ? sql`and ${condition(value)}` : sql``);

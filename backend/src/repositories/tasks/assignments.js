@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { pageByName } from '../members/pages.js';
 import { inGroups, inScope, personJson } from '../members/people.js';
 import { andIf, anyOf, firstOf, rowsOf } from '../shared/sql.js';
 
@@ -30,20 +31,21 @@ const inState = (state, clock) =>
 /** Assignments within a scope, by name, each with its person and the names of its locations. */
 export function listAssignees({ db, orgId, now }, taskId, filters) {
   const { scope, state, clock, userId, locationId, withoutLocation, after, limit } = filters;
+  const wanted = sql`(select a.user_id from assignments a
+    where a.task_id = ${taskId} and ${inScope(orgId, 'a.user_id', scope)}
+      ${andIf(state, () => inState(state, clock))}
+      ${andIf(userId, () => sql`a.user_id = ${userId}`)}
+      ${andIf(locationId, () => sql`${locationId} = any(a.location_ids)`)}
+      ${andIf(withoutLocation, () => sql`a.location_ids = '{}' and a.counted`)})`;
   return rowsOf(
     db,
     sql`select a.*, m.sort_name, ${personJson(now)} as person,
           array(select name from groups where id = any(a.location_ids) order by sort_name) as location_names,
           (select count(*) > 0 from task_locations l where l.task_id = a.task_id
             and l.location_id = any(a.location_ids) and a.user_id = any(l.answered_by)) as answered_for_location
-        from assignments a join memberships m on m.org_id = ${orgId} and m.user_id = a.user_id
-        where a.task_id = ${taskId} and ${inScope(orgId, 'a.user_id', scope)}
-          ${andIf(state, () => inState(state, clock))}
-          ${andIf(userId, () => sql`a.user_id = ${userId}`)}
-          ${andIf(locationId, () => sql`${locationId} = any(a.location_ids)`)}
-          ${andIf(withoutLocation, () => sql`a.location_ids = '{}' and a.counted`)}
-          ${andIf(after, ([name, id]) => sql`(m.sort_name, m.user_id) > (${name}, ${id})`)}
-        order by m.sort_name, m.user_id limit ${limit}`,
+        from ${pageByName(orgId, wanted, { after, limit })} m,
+          lateral (select * from assignments where task_id = ${taskId} and user_id = m.user_id offset 0) a
+        order by m.sort_name, m.user_id`,
   );
 }
 

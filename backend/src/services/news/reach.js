@@ -14,14 +14,6 @@ export async function getReach(ctx, id) {
   return countReach(ctx, article);
 }
 
-async function namedCells(ctx, article) {
-  const [byLocation, byLanguage] = await Promise.all([
-    breakdowns.countReadsByLocation(ctx, article),
-    breakdowns.countReadsByLanguage(ctx, article, ctx.actor.organization.defaultLanguage),
-  ]);
-  return { locations: sumCells(byLocation, 'location'), languages: sumCells(byLanguage, 'language') };
-}
-
 /** Names the cells, and leaves out those that reach beyond the scope. */
 async function presentLocations(ctx, cells, scope) {
   const places = await breakdowns.listLocations(ctx, cells.flatMap(({ keys }) => keys).filter(isPlace));
@@ -53,10 +45,14 @@ export async function getBreakdown(ctx, id) {
   if (!article.publishedAt) throw new Refusal('ARTICLE_NOT_PUBLISHED');
   const tracking = trackingOf(ctx.actor, article);
   const named = tracking === 'named';
+  const { defaultLanguage } = ctx.actor.organization;
+  const { periods, parts, byLocation, byLanguage } = await breakdowns.countReads(ctx, article, {
+    named,
+    defaultLanguage,
+  });
   const cells = named
-    ? await namedCells(ctx, article)
-    : aggregateCells(await breakdowns.listCohortParts(ctx, article));
-  const periods = await breakdowns.countReadsOverTime(ctx, article);
+    ? { locations: sumCells(byLocation, 'location'), languages: sumCells(byLanguage, 'language') }
+    : aggregateCells(parts);
   return {
     tracking,
     curve: [{ at: article.publishedAt, read: 0 }, ...readCurve(periods, ctx.now, named ? 1 : SMALLEST_CELL)],

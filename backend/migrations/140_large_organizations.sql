@@ -1,0 +1,7 @@
+-- The few who may be without access, so that a head count need not look at everyone else.
+CREATE INDEX memberships_not_for_good ON memberships (org_id, user_id) INCLUDE (status, access_ends_at)
+  WHERE status <> 'active' OR access_ends_at IS NOT NULL;
+
+-- A search for part of a name reads every name. With these columns it need not visit the table as well.
+DROP INDEX memberships_org_id_sort_name_user_id_idx;
+CREATE INDEX memberships_by_name ON memberships (org_id, sort_name, user_id) INCLUDE (status, access_ends_at, role, email);
