@@ -236,3 +236,21 @@ test('bad input names its field and stores nothing', async () => {
   }
   assert.deepEqual([await titles(manager), await titles(manager, 'status=draft')], [[], []]);
 });
+
+test('an unread article is counted however many came after it, and the badge stops at 100', async () => {
+  const { member, publish } = await newsroom();
+  await publish('Old');
+  const { id } = await publish('Recent');
+  await member.post(`/news/${id}/read`);
+  const run = (statement) => server.runtime.database.pool.query(statement);
+  const copy = (table, key) => `${table}_copies as (insert into ${table}
+    select copied.* from ${table} t, copies, jsonb_populate_record(t, jsonb_build_object('${key}', copies.id)) copied
+    where t.${key} = '${id}')`;
+  await run(`with copies as (select gen_random_uuid() as id from generate_series(1, 250)), ${copy('items', 'id')},
+    ${copy('articles', 'id')}, ${copy('audience_rows', 'item_id')}, ${copy('article_reads', 'article_id')} select`);
+
+  assert.equal(await badge(member), 1);
+  assert.deepEqual(await titles(member, 'unread=true'), ['Old']);
+  await run(`delete from article_reads where user_id = '${member.id}'`);
+  assert.equal(await badge(member), 100);
+});

@@ -170,7 +170,7 @@ test('a large send that breaks off halfway is finished later, and loses nobody',
   const run = (statement) => server.runtime.database.pool.query(statement);
   await run(`
     insert into memberships (org_id, user_id, role, status, display_name, sort_name, joined_at)
-    select '${org.id}', gen_random_uuid(), 'member', 'active', 'Sample', 'sample', now() from generate_series(1, 11998);
+    select '${org.id}', gen_random_uuid(), 'member', 'active', 'Sample', md5(n::text), now() from generate_series(1, 11998) n;
     alter table assignments add constraint break_off check (user_id < 'f0000000-0000-0000-0000-000000000000') not valid`);
   const { log } = server.runtime;
   log.level = 'silent';
@@ -181,6 +181,22 @@ test('a large send that breaks off halfway is finished later, and loses nobody',
   await run('alter table assignments drop constraint break_off');
   await advanceTo();
   assert.equal(await score(task), '0/12000');
+  assert.equal((await lead.get(`/tasks/${task.id}`)).progress.assigned, 12_000);
+
+  // So many are found by walking the names, where a few would be sorted.
+  await run(
+    `update assignments set done_at = now() where task_id = '${task.id}' and user_id::text like '%0'`,
+  );
+  const first = await lead.get(`/tasks/${task.id}/assignments?state=pending`);
+  const second = await lead.get(`/tasks/${task.id}/assignments?state=pending&cursor=${first.nextCursor}`);
+  const { rows } = await run(`select user_id from memberships where org_id = '${org.id}'
+    and user_id::text not like '%0' order by sort_name limit 40`);
+  assert.deepEqual(
+    [...first.items, ...second.items].map(({ userId }) => userId),
+    rows.map((row) => row.user_id),
+  );
+  await run(`update assignments set done_at = null where task_id = '${task.id}'`);
+
   await lead.patch(`/tasks/${task.id}`, { dueAt: '2020-01-01T00:00:00Z' });
   assert.equal((await lead.get(`/tasks/${task.id}/progress`)).overdue, 12_000);
   assert.equal((await lead.get(`/tasks/${task.id}/export`)).toString().trim().split('\n').length, 12_001);
