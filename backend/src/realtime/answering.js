@@ -6,9 +6,8 @@ import { validate } from '#core/validate.js';
 import { asCaller } from '#services/shared/callers.js';
 
 /**
- * Every file in events/ exports an array of `{ event, access, body, readOnly, run(ctx, body, socket) }`, which are
- * checked and run like routes. With `transaction: false`, `ctx` is only `{ runtime, keeper }`. `byIdAlone(payload)`
- * gives the option of that name to `asCaller`.
+ * Every file in events/ exports an array of `{ event, access, body, readOnly, eager, run(ctx, body, socket) }`, which are
+ * checked and run like routes. With `transaction: false`, `ctx` is only `{ runtime, keeper }`.
  */
 export const loadEvents = () => collectFolder(new URL('events/', import.meta.url));
 
@@ -42,10 +41,10 @@ export async function createAnswering(runtime, keeper) {
     return definitions.get(event);
   }
 
-  function perform({ access, body, readOnly, byIdAlone, transaction = true, run }, socket, caller, payload) {
+  function perform({ access, body, readOnly, eager, transaction = true, run }, socket, caller, payload) {
     const work = (ctx) => run(ctx, validate(body, payload), socket);
     if (!transaction) return work({ runtime, keeper });
-    return asCaller(runtime, caller, access, work, { readOnly, byIdAlone: byIdAlone?.(payload) });
+    return asCaller(runtime, caller, access, work, { readOnly, eager });
   }
 
   return function answerEvents(socket) {

@@ -84,3 +84,20 @@ it('sends no job and no event for work that is undone', async () => {
   );
   assert.deepEqual([rows, effects], [[], []]);
 });
+
+it('answers a list for who the caller is now, and not for who they were last time', async () => {
+  const org = await server.addOrganization();
+  const [north, south] = [await org.addGroup('North'), await org.addGroup('South')];
+  const mia = await org.addPerson('Mia', { groupIds: [north.id] });
+  await org.addPerson('Sam', { groupIds: [south.id] });
+  for (const { id, name } of [north, south]) {
+    await org.admin.post('/posts', { text: name, audience: { groupIds: [id] } });
+  }
+  const feed = async () => (await mia.get('/posts')).items.map(({ text }) => text);
+
+  assert.deepEqual([await feed(), await feed()], [['North'], ['North']]);
+  await org.admin.patch(`/members/${mia.id}`, { groupIds: [south.id] });
+  assert.deepEqual(await feed(), ['South']);
+  await org.admin.patch(`/members/${mia.id}`, { status: 'deactivated' });
+  await assert.rejects(feed(), { code: 'NO_ACTIVE_MEMBERSHIP' });
+});

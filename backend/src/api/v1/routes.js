@@ -16,6 +16,8 @@ export const API_PREFIX = '/api/v1';
  * - `query`, `body`, `returns`: yup schemas. `accepts` and `produces` name media types other than JSON.
  * - `run(ctx, { params, query, body, device, request, reply })`, in one transaction, read-only for a GET unless
  *   `readOnly` says otherwise. With `transaction: false`, for slow work, `ctx` has `transact(work)` in place of `db`.
+ * - `eager`: the option of `asCaller`, for the busiest routes.
+
  */
 export async function loadRoutes() {
   return (await collectFolder(new URL('endpoints/', import.meta.url))).map((definition) => {
@@ -41,7 +43,8 @@ function readCall(route, request, reply) {
 async function runRoute(runtime, route, request, reply) {
   const transact = (work, options) => asCaller(runtime, request.caller, route.access, work, options);
   if (route.transaction) {
-    return transact((ctx) => route.run(ctx, readCall(route, request, reply)), { readOnly: route.readOnly });
+    const { readOnly, eager } = route;
+    return transact((ctx) => route.run(ctx, readCall(route, request, reply)), { readOnly, eager });
   }
   const who = ({ orgId, actor, user }) => ({ orgId, actor, user });
   const caller = route.access === 'public' ? {} : await transact(who, { readOnly: true });

@@ -7,8 +7,7 @@ export default [
     event: 'message:send',
     access: 'member',
     body: inConversation(newMessageSchema),
-    // Which files may be sent depends on the sender's groups.
-    byIdAlone: (payload) => !payload?.attachments?.length,
+    eager: true,
     async run(ctx, body, socket) {
       const message = await sendMessage(ctx, body);
       ctx.afterCommit(() => socket.emit('message:ack', { clientId: message.clientId, id: message.id }));

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import { isPartner } from '#domain/roles.js';
 import { ID_PATTERN } from '#domain/ids.js';
 import { Refusal } from '#core/errors.js';
@@ -13,6 +12,7 @@ import {
 } from '#repositories/members/actors.js';
 import { updateMembership } from '#repositories/members/memberships.js';
 import { acrossOrganizations, inOrganization } from './context.js';
+import { workEagerly } from './eagerWork.js';
 
 // A caller is `{ identity, orgId, languages }`: who a request or socket event comes from.
 // The languages of the person and the organization go to its front, so that a refusal is worded for them.
@@ -49,29 +49,17 @@ async function checkMember(ctx, caller, access) {
   return actor;
 }
 
-/** Sends the work's statements behind the check's without waiting for its answer. A refusal rolls the work back. */
-async function workBesideCheck(ctx, { identity }, check, work) {
-  // The pause lets the check leave first, so that the database is on it while the work is prepared.
-  const working = setImmediate().then(() => work({ ...ctx, actor: { userId: identity.userId } }));
-  const outcomes = await Promise.allSettled([check, working]);
-  for (const { status, reason } of outcomes) if (status === 'rejected') throw reason;
-  return working;
-}
-
-function asMember(runtime, caller, access, work, options) {
+function asMember(runtime, caller, access, work, { readOnly, eager } = {}) {
   if (!ID_PATTERN.test(caller.orgId)) throw new Refusal('NO_ACTIVE_MEMBERSHIP');
-  const authorized = async (ctx) => {
-    const check = checkMember(ctx, caller, access);
-    return options?.byIdAlone
-      ? workBesideCheck(ctx, caller, check, work)
-      : work({ ...ctx, actor: await check });
-  };
-  return inOrganization(runtime, caller.orgId, authorized, options);
+  const check = (ctx) => checkMember(ctx, caller, access);
+  if (eager) return workEagerly(runtime, caller, { check, work, readOnly });
+  const authorized = async (ctx) => work({ ...ctx, actor: await check(ctx) });
+  return inOrganization(runtime, caller.orgId, authorized, { readOnly });
 }
 
 /**
- * Runs `work` in a transaction, once the caller's sign-in, membership and role have been checked in it. `byIdAlone`
- * saves a round trip for work that needs no more of the actor than `userId`, and does nothing outside the transaction.
+ * Runs `work` in a transaction in which the caller's sign-in, membership and role are checked. `eager` is for busy
+ * work that does nothing outside its transaction: see eagerWork.js.
  */
 export async function asCaller(runtime, caller, access, work, options) {
   if (access === 'public') return acrossOrganizations(runtime, work, options);
