@@ -144,6 +144,13 @@ describe('an owner outside the audience', () => {
   });
 });
 
+it("a picture's address ends when it is replaced", async () => {
+  const setPicture = async () => jon.upload('me.png', await picture(), 'image/png', '/me/avatar', 'PUT');
+  const { avatarUrl } = await setPicture();
+  await setPicture();
+  await assert.rejects(mia.get(avatarUrl), { status: 404 });
+});
+
 describe('a partner', () => {
   it('finds no comment that it cannot see, not even to be told that it is not its own', async () => {
     const post = await lead.post('/posts', { text: 'Hello', audience: to(hamburg, contractor) });
@@ -180,4 +187,8 @@ it('a link is not found by a third organization', async () => {
     inOrganization(server.runtime, third.id, (ctx) => loadLink(ctx, id)),
     { code: 'NOT_FOUND' },
   );
+});
+
+it('an access review is of partners, and no way to look through the eyes of staff', async () => {
+  await assert.rejects(org.admin.get(`/partners/${mia.id}/people`), { status: 404 });
 });
