@@ -1,4 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { DEFAULT_SERVER_URL } from '@/platform/defaultServer';
 
@@ -20,7 +21,8 @@ export const sessionSlice = createSlice({
       if (state.user?.id === user.id) state.user = user;
     },
     membershipsLoaded(state, { payload: memberships }) {
-      state.memberships = memberships;
+      // They are fetched after every change to a task or a chat, and mostly come back the same.
+      state.memberships = replaceEqualDeep(original(state).memberships, memberships);
       if (memberships.some(({ orgId }) => orgId === state.activeOrgId)) return;
       state.activeOrgId = memberships.length === 1 ? memberships[0].orgId : null;
     },

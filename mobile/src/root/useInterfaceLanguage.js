@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import { refreshEverything } from '@/api/cache/refresh';
-import { useMembership, useMemberships, useUser } from '@/hooks/useSession';
+import { useMembership, useUser } from '@/hooks/useSession';
 import { deviceLanguages, setLanguage } from '@/i18n';
 import { reportError } from '@/platform/crashReports';
 import { useSignal } from '@/utils/signal';
@@ -10,8 +11,8 @@ import { visitorLanguage } from '@/utils/visitorLanguage';
 /** Follows the person's language, else the organization's; before sign-in, the visitor's. True once loaded. */
 export function useInterfaceLanguage() {
   const user = useUser();
-  const [anyMembership] = useMemberships();
-  const organizationLanguage = (useMembership() ?? anyMembership)?.defaultLanguage;
+  const anyLanguage = useSelector((state) => state.session.memberships?.[0]?.defaultLanguage);
+  const organizationLanguage = useMembership()?.defaultLanguage ?? anyLanguage;
   const ownLanguage = user?.language;
   const chosenLanguage = useSignal(visitorLanguage);
   const [isLoaded, setLoaded] = useState(false);

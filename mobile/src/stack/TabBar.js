@@ -5,7 +5,7 @@ import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useMembership } from '@/hooks/useSession';
+import { useUnread } from '@/hooks/useSession';
 import { appMark } from '@/theme/appMark';
 import { pageOf, routeNamed, TABS } from './registry';
 
@@ -13,7 +13,7 @@ const MARK = { width: 56, height: 56, alignSelf: 'center', marginBottom: 4 };
 
 function TabButton({ tab, selected, rail, onPress }) {
   const { t } = useTranslation();
-  const count = useMembership().unread?.[tab.root.toLowerCase()];
+  const count = useUnread(tab.root.toLowerCase());
   const name = t(`tabs.${tab.root}`);
   const tone = selected ? 'accent' : 'muted';
   return (

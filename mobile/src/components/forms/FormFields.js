@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,8 @@ import { haptics } from '@/platform/haptics';
 import { scrollToView } from '@/utils/scrollToView';
 import { Text } from '../Text';
 import { Question } from './Question';
+
+const FIRST_SCREENFUL = 12;
 
 /** Follows only the answers that other fields depend on, so that typing draws nothing but its own field. */
 function useShownFields(fields, control) {
@@ -21,6 +23,8 @@ export function FormFields({ fill: { form, inputs, problemFound, keepFile }, scr
   const { t } = useTranslation('forms');
   const [views] = useState(() => new Map());
   const fields = useShownFields(form.fields, inputs.control);
+  // A long form shows its top at once, and draws the rest without holding up taps.
+  const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL);
 
   useEffect(
     () =>
@@ -34,7 +38,7 @@ export function FormFields({ fill: { form, inputs, problemFound, keepFile }, scr
 
   return (
     <View className="gap-3">
-      {fields.map((field) => (
+      {fields.slice(0, drawn).map((field) => (
         <View key={inputNameOf(field)} ref={(view) => void views.set(field.id, view)} collapsable={false}>
           <Question
             field={field}

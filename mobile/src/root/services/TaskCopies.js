@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { usePrefetchedTasks, useTasks } from '@/api/tasks';
-import { useMembership } from '@/hooks/useSession';
+import { useUnread } from '@/hooks/useSession';
 
 // The first screen has the connection to itself.
 const HEAD_START_MS = 2000;
@@ -13,7 +13,7 @@ function Copies({ state }) {
 
 /** Keeps what is to be done on the device, whichever tab is open, for the stockroom where there is no signal. */
 export default function TaskCopies() {
-  const hasWork = useMembership()?.unread?.tasks > 0;
+  const hasWork = useUnread('tasks') > 0;
   const [isDue, setDue] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setDue(true), HEAD_START_MS);

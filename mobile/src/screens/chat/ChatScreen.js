@@ -1,4 +1,5 @@
 import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isPartner } from '#domain/roles.js';
 import { useConversations } from '@/api/chat';
@@ -13,6 +14,16 @@ export default function ChatScreen({ navigation }) {
   const conversations = useConversations();
   const openId = useOpenItemId();
   const { role } = useMembership();
+  const renderRow = useCallback(
+    ({ item }) => (
+      <ConversationRow
+        conversation={item}
+        selected={item.id === openId}
+        onPress={() => navigation.navigate('Conversation', { id: item.id })}
+      />
+    ),
+    [openId, navigation],
+  );
   return (
     <TabScreen
       title={t('common:tabs.Chat')}
@@ -22,13 +33,7 @@ export default function ChatScreen({ navigation }) {
         dense
         query={conversations}
         empty={{ icon: MessageSquareMore, message: t(isPartner(role) ? 'emptyForPartner' : 'empty') }}
-        renderItem={({ item }) => (
-          <ConversationRow
-            conversation={item}
-            selected={item.id === openId}
-            onPress={() => navigation.navigate('Conversation', { id: item.id })}
-          />
-        )}
+        renderItem={renderRow}
       />
     </TabScreen>
   );

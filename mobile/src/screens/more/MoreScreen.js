@@ -10,7 +10,7 @@ import { Section } from '@/components/Section';
 import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
 import { MenuContext } from '@/context/MenuContext';
 import { useOpenItemId } from '@/context/OpenItemContext';
-import { useMembership, useMemberships } from '@/hooks/useSession';
+import { useHasSeveralOrganizations, useMembership } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
 import { LanguageRow } from './components/LanguageRow';
 import { ProfileSummary } from './components/ProfileSummary';
@@ -21,7 +21,7 @@ export default function MoreScreen({ navigation }) {
   const { t } = useTranslation('more');
   const routes = useContext(MenuContext);
   const { orgName, readTracking, role } = useMembership();
-  const hasOtherOrganizations = useMemberships().length > 1;
+  const hasOtherOrganizations = useHasSeveralOrganizations();
   const openName = useOpenItemId();
   const signOut = useSignOut();
 

@@ -11,7 +11,7 @@ import { FilterChips } from '@/components/FilterChips';
 import { QueryList } from '@/components/query/QueryList';
 import { TabScreen } from '@/components/screen/TabScreen';
 import { useSearch } from '@/hooks/useSearch';
-import { useMembership } from '@/hooks/useSession';
+import { useMembership, useUnread } from '@/hooks/useSession';
 import { loadMarkdownView } from './components/ArticleBody';
 import { ArticleCard } from './components/ArticleCard';
 
@@ -43,7 +43,8 @@ const renderCard = ({ item }) => <ArticleCard article={item} />;
 
 export default function NewsScreen({ navigation }) {
   const { t } = useTranslation('news');
-  const { role, unread } = useMembership();
+  const { role } = useMembership();
+  const unreadCount = useUnread('news');
   const writes = isManager(role);
   const [filter, setFilter] = useState('all');
   const search = useSearch();
@@ -58,7 +59,7 @@ export default function NewsScreen({ navigation }) {
   const filters = (writes ? Object.keys(FILTERS) : READERS_FILTERS).map((value) => ({
     value,
     label: t(`filter.${value}`),
-    count: value === 'unread' ? unread?.news : undefined,
+    count: value === 'unread' ? unreadCount : undefined,
   }));
 
   return (

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Send from 'lucide-react-native/icons/send';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isManager } from '#domain/roles.js';
@@ -57,8 +57,14 @@ export default function TasksScreen({ navigation }) {
   const shown = useTasks(FILTERS[filter].params);
   useRefreshAtDeadline(orgId, toDo.open);
 
-  const open = ({ id, progress }) =>
-    navigation.navigate(asOwner && progress ? 'TaskProgress' : 'Task', { id });
+  const renderCard = useCallback(
+    ({ item }) => {
+      const open = () =>
+        navigation.navigate(asOwner && item.progress ? 'TaskProgress' : 'Task', { id: item.id });
+      return <TaskCard task={item} asOwner={asOwner} onPress={open} />;
+    },
+    [asOwner, navigation],
+  );
   const overdueNotice = filter === 'open' && toDo.overdue.items.length > 0 && (
     <Banner
       tone="danger"
@@ -99,7 +105,7 @@ export default function TasksScreen({ navigation }) {
           )
         }
         empty={{ icon: FILTERS[filter].icon, message: t(`list.empty.${filter}`) }}
-        renderItem={({ item }) => <TaskCard task={item} asOwner={asOwner} onPress={() => open(item)} />}
+        renderItem={renderCard}
       />
     </TabScreen>
   );

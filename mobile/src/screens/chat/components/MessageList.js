@@ -72,7 +72,10 @@ export function MessageList({ conversation, onChoose }) {
       ref={list}
       data={rows}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <MessageRow row={item} inGroup={!conversation.direct} onChoose={onChoose} />}
+      // Each change makes new rows, so they are passed as their parts, most of which stay the same.
+      renderItem={({ item: { key, ...row } }) => (
+        <MessageRow {...row} inGroup={!conversation.direct} onChoose={onChoose} />
+      )}
       ItemSeparatorComponent={undefined}
       ListHeaderComponent={<Earlier query={query} />}
       contentContainerStyle={PADDING}

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
@@ -38,7 +39,7 @@ function Bubble({ message: { text, deletedAt }, own }) {
 }
 
 /** One message. A tap on one's own offers what can be done with it. */
-export function MessageRow({ row, inGroup, onChoose }) {
+export const MessageRow = memo(function MessageRow({ inGroup, onChoose, ...row }) {
   const { t } = useTranslation('chat');
   const { message, state, entry, startsDay, startsRun, endsRun } = row;
   const own = Boolean(state);
@@ -88,4 +89,4 @@ export function MessageRow({ row, inGroup, onChoose }) {
       </View>
     </View>
   );
-}
+});
