@@ -6,7 +6,7 @@ import { apiFor } from './client';
 
 // The files of opened documents. An index of `{ id, orgId, keptKey, sizeBytes }`, latest first, bounds their size.
 
-export const COPIES_BYTES = 200 * 2 ** 20;
+const COPIES_BYTES = 200 * 2 ** 20;
 const INDEX = 'documentCopies';
 
 const readIndex = async (userId) => (await storageOf(userId).read(INDEX)) ?? [];

@@ -1,7 +1,7 @@
 import { useOrgList, useOrgMutation } from './resource';
 
 /** The id of a comment that is on its way. One is sent at a time. */
-export const UNSENT = 'unsent';
+const UNSENT = 'unsent';
 
 const pathOf = (postId) => `/posts/${postId}/comments`;
 

@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 import { pressOnSpace } from '@/platform/keyboard';
 
 // Drawn inside the edge, because cards and lists cut off what lies outside them.
-export const FOCUS_RING =
+const FOCUS_RING =
   'web:-outline-offset-2 web:outline-ink web:focus-visible:outline web:focus-visible:outline-2';
 
 /** The base of all that can be tapped: it has a role, and shows a press, the focus and being disabled. */

@@ -13,8 +13,6 @@ import { SourceButtons } from './SourceButtons';
 import { usePickFile } from './usePickFile';
 import { useUploads } from './useUploads';
 
-export { useUploading } from '@/api/files';
-
 function RemoveButton({ file, onPress }) {
   const { t } = useTranslation();
   return <IconButton icon={X} tone="muted" label={t('removeNamed', { name: file.name })} onPress={onPress} />;

@@ -6,12 +6,13 @@ const FILL = { flex: 1 };
 
 /**
  * A page clear of the system's bars and the keyboard, with a pinned `header` and `footer`. With `scroll` its
- * children get gutters and gaps; without, they fill the page, as a list does. `wide` lifts the reading width.
+ * children get gutters and gaps; without, they fill the page, as a list does. `wide` lifts the reading width, and
+ * `narrow` is that of a feed.
  */
-export function Screen({ header, footer, scroll, scrollRef, wide, transparent, children }) {
+export function Screen({ header, footer, scroll, scrollRef, wide, narrow, transparent, children }) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const side = Math.max(left, right);
-  const column = clsx('w-full self-center', !wide && 'max-w-content');
+  const column = clsx('w-full self-center', !wide && (narrow ? 'max-w-[620px]' : 'max-w-content'));
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={FILL}>
       <View

@@ -24,13 +24,11 @@ export function OrgPickerScreen({ navigation }) {
   if (memberships?.length === 0) {
     return (
       <AuthPage icon={UserX} title={t('noMembership.title')} subtitle={t('noMembership.subtitle')}>
-        {navigation.getState().routeNames.includes('Privacy') && (
-          <Button
-            variant="secondary"
-            label={t('noMembership.privacy')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
-        )}
+        <Button
+          variant="secondary"
+          label={t('noMembership.privacy')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
         {signOutButton}
       </AuthPage>
     );

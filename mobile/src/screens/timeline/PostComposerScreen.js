@@ -7,14 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { EMPTY_AUDIENCE } from '#domain/audiences.js';
 import { isManager } from '#domain/roles.js';
 import { composedPostSchema } from '#domain/schemas/posts.js';
+import { useUploading } from '@/api/files';
 import { useSharePost } from '@/api/posts';
 import { AudienceField } from '@/components/audience/AudienceField';
-import { useUploading } from '@/components/files/AttachmentsField';
 import { FilterChips } from '@/components/FilterChips';
 import { IconButton } from '@/components/IconButton';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
 import { confirmDiscard } from '@/hooks/useDiscardGuard';
 import { useDraft } from '@/hooks/useDraft';
+import { useOnline } from '@/hooks/useOnline';
 import { useMembership } from '@/hooks/useSession';
 import { useSubmit } from '@/hooks/useSubmit';
 import { schemaResolver } from '@/i18n/validation';
@@ -42,6 +43,7 @@ const hasContent = ({ text, media, poll }) =>
 export default function PostComposerScreen() {
   const { t } = useTranslation('timeline');
   const membership = useMembership();
+  const online = useOnline();
   const draft = useDraft('post');
   const [kind, setKind] = useState(draft.initial?.kind ?? 'post');
   const [defaultValues] = useState(() => draft.initial?.values ?? blankPost(membership));
@@ -74,7 +76,7 @@ export default function PostComposerScreen() {
       dirty={uploading}
       offlineMessage={t('offline')}
       actions={isWorthKeeping && <IconButton icon={Trash} label={t('discardDraft')} onPress={discard} />}
-      submit={{ ...submit, busy: submit.busy || uploading }}
+      submit={{ ...submit, busy: submit.busy || uploading, disabled: !online }}
     >
       {isManager(membership.role) && (
         <FilterChips

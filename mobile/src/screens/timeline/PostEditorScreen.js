@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { postChangesSchema } from '#domain/schemas/posts.js';
+import { useUploading } from '@/api/files';
 import { useEditPost, usePost } from '@/api/posts';
-import { useUploading } from '@/components/files/AttachmentsField';
 import { ComposerScreen } from '@/components/screen/ComposerScreen';
 import { QueryScreen } from '@/components/screen/QueryScreen';
 import { useSubmit } from '@/hooks/useSubmit';

@@ -24,6 +24,7 @@ function Thread({ post, comments, onDeleted }) {
     <DetailScreen
       title={t(`kinds.${post.kind}`)}
       subtitle={useOrganizationLine()}
+      narrow
       scroll={false}
       footer={<CommentBox post={post} onSent={showLatest} />}
     >

@@ -23,7 +23,7 @@ export default function TimelineScreen({ navigation }) {
   const canPost = hasSomeoneToAddress(membership);
   const compose = canPost && { label: t('newPost'), onPress: () => navigation.navigate('PostComposer') };
   return (
-    <TabScreen title={t('common:tabs.Timeline')} action={compose}>
+    <TabScreen narrow title={t('common:tabs.Timeline')} action={compose}>
       <QueryList
         query={feed}
         header={isNew && <FirstSteps />}
