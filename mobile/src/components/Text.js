@@ -12,7 +12,12 @@ const VARIANTS = {
   caption: { size: 'text-caption', weight: 'regular', tone: 'muted' },
   label: { size: 'text-caption uppercase tracking-wider', weight: 'semibold', tone: 'muted' },
 };
-const WEIGHTS = { regular: 'font-regular', semibold: 'font-semibold', bold: 'font-bold' };
+// Inter's weights are families. A script that it lacks, such as Arabic, is drawn in a font that must be told.
+const WEIGHTS = {
+  regular: 'font-regular',
+  semibold: 'font-semibold web:[font-synthesis-weight:none] web:[font-weight:600]',
+  bold: 'font-bold web:[font-synthesis-weight:none] web:[font-weight:700]',
+};
 
 // Phones mirror "left" by themselves. A browser would align each text by its own first letter.
 const ALIGN_START = 'text-left web:rtl:text-right';

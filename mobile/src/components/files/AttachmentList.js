@@ -28,7 +28,7 @@ function PictureGrid({ pictures }) {
   const rows = [tiles.slice(0, 2), tiles.slice(2)].filter((row) => row.length);
   const ratio = (row) => (tiles.length === 1 ? ratioOf(tiles[0]) : (TILE_RATIO * 2) / row.length);
   return (
-    <View className="w-full max-w-md gap-1 overflow-hidden rounded-input">
+    <View className="w-full max-w-[560px] gap-1 overflow-hidden rounded-input">
       {rows.map((row) => (
         <View key={keyOf(row[0])} className="flex-row gap-1">
           {row.map((file) => (

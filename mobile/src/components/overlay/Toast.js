@@ -21,6 +21,14 @@ export function Toast() {
   }, [toast]);
 
   if (!toast) return null;
+  // Good news needs no answer: it lies over the title, and leaves the page beneath in sight and in reach.
+  if (toast.tone === 'success' && !toast.action) {
+    return (
+      <View pointerEvents="none" style={{ top: top + 10 }} className="absolute inset-x-0 items-center px-14">
+        <Banner role="alert" tone="success" message={toast.message} className="w-full max-w-sm" />
+      </View>
+    );
+  }
   const act = () => {
     hideToast();
     toast.action.onPress();
