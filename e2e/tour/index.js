@@ -52,7 +52,7 @@ function goWithin(address) {
 
 /**
  * Visits `stops` with one page for each person, and calls `look(page, stop)` once each is drawn.
- * `open(person)` gives a page, `language` is the one that it shows, and `arrive(page, settle)` replaces the wait.
+ * `open(person)` gives a page, `language` is the one that it shows, and `arrive(page, go)` replaces the wait.
  */
 export async function tour({ stops, people, open, language = 'en', arrive, look }) {
   for (const as of new Set(stops.map((stop) => stop.as))) {

@@ -11,12 +11,12 @@ const isRefused = (query) => Boolean(query.error?.isGone);
 export const hasContent = (query) => query.data !== undefined && !isRefused(query);
 
 /** What stands in for a query's content: offline, an error with retry, or a shimmer. */
-export function QueryFallback({ query, shimmerCount }) {
+export function QueryFallback({ query, shimmerCount, dense }) {
   const { t } = useTranslation();
   const online = useOnline();
   if (isRefused(query)) return <EmptyState icon={CircleAlert} tone="muted" message={query.error.message} />;
   if (!online) return <EmptyState icon={WifiOff} tone="warning" message={t('offlineEmpty')} />;
-  if (!query.error) return <ShimmerCards count={shimmerCount} />;
+  if (!query.error) return <ShimmerCards count={shimmerCount} dense={dense} />;
   return (
     <EmptyState
       icon={CircleAlert}

@@ -43,7 +43,9 @@ export function QueryList({ query, items = query.items, empty, header, footer, .
       onRefresh={refresh}
       onEndReached={query.isFetchNextPageError ? undefined : query.loadMore}
       onEndReachedThreshold={1}
-      ListEmptyComponent={ready ? empty && <EmptyState {...empty} /> : <QueryFallback query={query} />}
+      ListEmptyComponent={
+        ready ? empty && <EmptyState {...empty} /> : <QueryFallback query={query} dense={listProps.dense} />
+      }
       ListHeaderComponent={
         <View>
           {ready && <OfflineBanner message={t('offlineCached')} className="mb-3" />}

@@ -21,16 +21,38 @@ export function Shimmer({ width, height = 14, radius = 7 }) {
   );
 }
 
-export function ShimmerCards({ count = 4 }) {
+const ShimmerCard = () => (
+  <Card>
+    {LINE_WIDTHS.map((width) => (
+      <Shimmer key={width} width={width} />
+    ))}
+  </Card>
+);
+
+const ShimmerRow = () => (
+  <Card flush className="flex-row items-center gap-3 p-3">
+    <Shimmer width={44} height={44} radius={22} />
+    <View className="flex-1 gap-2">
+      <Shimmer width={140} />
+      <Shimmer width={220} height={10} />
+    </View>
+  </Card>
+);
+
+/** Stands in for cards, or for the rows of a `dense` list. */
+export function ShimmerCards({ dense, count = dense ? 6 : 4 }) {
   const { t } = useTranslation();
+  const Shape = dense ? ShimmerRow : ShimmerCard;
   return (
-    <View accessible aria-busy role="progressbar" aria-label={t('loading')} className="gap-3">
-      {Array.from({ length: count }, (_card, index) => (
-        <Card key={index}>
-          {LINE_WIDTHS.map((width) => (
-            <Shimmer key={width} width={width} />
-          ))}
-        </Card>
+    <View
+      accessible
+      aria-busy
+      role="progressbar"
+      aria-label={t('loading')}
+      className={dense ? 'gap-2' : 'gap-3'}
+    >
+      {Array.from({ length: count }, (_shape, index) => (
+        <Shape key={index} />
       ))}
     </View>
   );

@@ -5,8 +5,8 @@ import { useConversation } from '@/api/chat';
 import { Banner } from '@/components/Banner';
 import { ExternalMark } from '@/components/ExternalMark';
 import { OfflineBanner } from '@/components/OfflineBanner';
-import { hasContent, QueryFallback } from '@/components/query/QueryFallback';
 import { DetailScreen } from '@/components/screen/DetailScreen';
+import { QueryScreen } from '@/components/screen/QueryScreen';
 import { useMembership } from '@/hooks/useSession';
 import { personName } from '@/i18n/people';
 import { ConversationAvatar } from './components/ConversationAvatar';
@@ -60,11 +60,10 @@ function Conversation({ conversation }) {
 }
 
 export default function ConversationScreen({ route }) {
-  const query = useConversation(route.params.id);
-  if (hasContent(query)) return <Conversation conversation={query.data} />;
+  const { t } = useTranslation();
   return (
-    <DetailScreen>
-      <QueryFallback query={query} />
-    </DetailScreen>
+    <QueryScreen query={useConversation(route.params.id)} title={t('tabs.Chat')}>
+      {(conversation) => <Conversation conversation={conversation} />}
+    </QueryScreen>
   );
 }
