@@ -15,8 +15,8 @@ const VARIANTS = {
 // Inter's weights are families. A script that it lacks, such as Arabic, is drawn in a font that must be told.
 const WEIGHTS = {
   regular: 'font-regular',
-  semibold: 'font-semibold web:[font-synthesis-weight:none] web:[font-weight:600]',
-  bold: 'font-bold web:[font-synthesis-weight:none] web:[font-weight:700]',
+  semibold: 'font-semibold web:[font-weight:600]',
+  bold: 'font-bold web:[font-weight:700]',
 };
 
 // Phones mirror "left" by themselves. A browser would align each text by its own first letter.

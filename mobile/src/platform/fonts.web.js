@@ -10,10 +10,14 @@ const LATIN_FILES = {
   [fonts.semibold]: latinSemibold,
   [fonts.bold]: latinBold,
 };
+// Without these, a browser that is asked for bold would thicken the bold files again.
+const WEIGHTS = { [fonts.regular]: '400', [fonts.semibold]: '600', [fonts.bold]: '700' };
 const { latin, ...otherRanges } = ranges;
 
 const addFont = (family, url, unicodeRange) =>
-  document.fonts.add(new FontFace(family, `url("${url}")`, { unicodeRange, display: 'swap' }));
+  document.fonts.add(
+    new FontFace(family, `url("${url}")`, { unicodeRange, weight: WEIGHTS[family], display: 'swap' }),
+  );
 
 // The whole font is many times the size of its basic Latin letters, and is fetched only for a page that has others.
 for (const [family, url] of Object.entries(fontFiles)) {

@@ -24,7 +24,11 @@ export function Toast() {
   // Good news needs no answer: it lies over the title, and leaves the page beneath in sight and in reach.
   if (toast.tone === 'success' && !toast.action) {
     return (
-      <View pointerEvents="none" style={{ top: top + 10 }} className="absolute inset-x-0 items-center px-14">
+      <View
+        pointerEvents="none"
+        style={{ top: top + 10 }}
+        className="absolute inset-x-0 items-center px-14 wide:items-end wide:px-28"
+      >
         <Banner role="alert" tone="success" message={toast.message} className="w-full max-w-sm" />
       </View>
     );
