@@ -19,15 +19,7 @@ export const useLinkPeople = (id, filter) =>
     params: { ...filter, limit: 100 },
   });
 
-/** Offers the group `groupId`, or else a new partner group of that `name`. */
-export const useOfferGroup = () =>
-  useLinkChange(
-    async (api, { groupId, name, ...terms }) => {
-      groupId ??= (await api.create('/groups', { name, kind: 'partner' })).id;
-      return api.create('/links', { groupId, ...terms });
-    },
-    { refresh: ['link', 'group'] },
-  );
+export const useOfferGroup = () => useLinkChange((api, offer) => api.create('/links', offer));
 export const usePreviewOffer = () =>
   useOrgMutation({ request: (api, body) => api.post('/links/preview', body) });
 export const useAcceptOffer = () => useLinkChange((api, body) => api.post('/links/accept', body));

@@ -1,8 +1,10 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Unlink from 'lucide-react-native/icons/unlink';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEndLink, useLink } from '@/api/partners';
+import { GroupPeopleSheet } from '@/components/people/GroupPeopleSheet';
 import { DetailScreen } from '@/components/screen/DetailScreen';
 import { QueryScreen } from '@/components/screen/QueryScreen';
 import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
@@ -13,7 +15,9 @@ import { LinkPeople } from './components/LinkPeople';
 function LinkDetail({ link, navigation }) {
   const { t } = useTranslation('partners');
   const end = useEndLink(link.id);
+  const [choosing, setChoosing] = useState(false);
   const isHost = link.side === 'host';
+  const group = { id: link.groupId, name: link.groupName, kind: isHost ? 'partner' : undefined };
   const ending = link.status === 'offered' ? 'withdraw' : 'end';
 
   async function endLink() {
@@ -35,7 +39,7 @@ function LinkDetail({ link, navigation }) {
             icon={UsersRound}
             label={t(`links.members.${link.side}`)}
             description={t(`links.membersHint.${link.side}`)}
-            onPress={() => navigation.navigate('Members', isHost ? undefined : { groupId: link.groupId })}
+            onPress={() => setChoosing(true)}
           />
           {isHost && (
             <SettingsRow
@@ -60,6 +64,7 @@ function LinkDetail({ link, navigation }) {
   return (
     <DetailScreen title={link.groupName} scroll={!listsPeople}>
       {listsPeople ? <LinkPeople link={link} header={overview} /> : overview}
+      {choosing && <GroupPeopleSheet group={group} onClose={() => setChoosing(false)} />}
     </DetailScreen>
   );
 }

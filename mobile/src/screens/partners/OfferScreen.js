@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { newGroupSchema } from '#domain/schemas/members.js';
 import { linkOfferSchema } from '#domain/schemas/partners.js';
+import { useCreateGroup } from '@/api/groups';
 import { useOfferGroup } from '@/api/partners';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -59,6 +60,7 @@ function OfferCode({ link, onDone }) {
 export default function OfferScreen({ navigation }) {
   const { t } = useTranslation('partners');
   const offer = useOfferGroup();
+  const creation = useCreateGroup();
   const form = useForm({
     resolver,
     defaultValues: { groupId: NEW_GROUP, name: '', requiresApproval: false, endsAt: null },
@@ -66,16 +68,28 @@ export default function OfferScreen({ navigation }) {
   const { control } = form;
   const groups = useGroupOptions({ partner: true });
   const isNew = useWatch({ control, name: 'groupId' }) === NEW_GROUP;
-  const send = form.handleSubmit((values) =>
-    offer.mutate(values, { onError: (error) => showFieldErrors(form, error) }),
-  );
+
+  function makeCode({ name, ...terms }) {
+    // A group that was just made stays chosen, should the terms be refused.
+    form.setValue('groupId', terms.groupId);
+    offer.mutate(terms, { onError: (error) => showFieldErrors(form, error) });
+  }
+  const makeGroupFirst = (values) =>
+    creation.mutate(
+      { name: values.name, kind: 'partner' },
+      {
+        onSuccess: ({ id }) => makeCode({ ...values, groupId: id }),
+        onError: ({ code, message }) => code === 'GROUP_NAME_TAKEN' && form.setError('name', { message }),
+      },
+    );
+  const send = form.handleSubmit(isNew ? makeGroupFirst : makeCode);
 
   if (offer.data) return <OfferCode link={offer.data} onDone={navigation.goBack} />;
   return (
     <ComposerScreen
       title={t('offer.title')}
       dirty={form.formState.isDirty}
-      submit={{ label: t('offer.submit'), busy: offer.isPending, onPress: send }}
+      submit={{ label: t('offer.submit'), busy: creation.isPending || offer.isPending, onPress: send }}
     >
       <Banner message={t('offer.effect')} />
       {groups.length > 0 && (

@@ -7,9 +7,9 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeGroup } from '@/api/groups';
+import { GroupPeopleSheet } from '@/components/people/GroupPeopleSheet';
 import { SettingsGroup, SettingsRow } from '@/components/SettingsRow';
 import { confirm } from '@/utils/confirm';
-import { GroupPeopleSheet } from '@/components/people/GroupPeopleSheet';
 
 export function GroupActions({ group }) {
   const { id, name, kind, archived, memberCount } = group;
