@@ -18,8 +18,10 @@ export function shareWithPeers({ database, log }, io, local) {
   io.on('peer:access', (change) => local.refreshAccess(change).catch(onError));
 
   const batch = [];
+  // A request whose client has gone can finish after the server has closed.
+  let closed = false;
   function flush() {
-    if (batch.length > 0) io.serverSideEmit('peer:events', JSON.stringify(batch.splice(0)));
+    if (batch.length > 0 && !closed) io.serverSideEmit('peer:events', JSON.stringify(batch.splice(0)));
   }
 
   return {
@@ -38,6 +40,7 @@ export function shareWithPeers({ database, log }, io, local) {
 
     async close() {
       flush();
+      closed = true;
       io.sockets.adapter.close();
       await notifications.close();
     },
