@@ -1,5 +1,5 @@
 import { found } from '#core/errors.js';
-import { findReadablePin } from '#repositories/forms/pins.js';
+import { findReadablePin, ownsTaskWithForm } from '#repositories/forms/pins.js';
 import { findReadableItem } from '#repositories/items/items.js';
 import { managesItem, seesTotals } from './items.js';
 import { ownGroupsScope } from './people.js';
@@ -16,7 +16,10 @@ export async function selectResponses(ctx, formId, taskId) {
   const pin = taskId || !form ? found(await findReadablePin(ctx, formId, taskId)) : null;
   const task = taskId && (await findReadableItem(ctx, 'task', taskId));
   const everything = [form, task].some((item) => item && managesItem(ctx.actor, item));
-  return { formId, taskId, pin, reach: everything ? { everything } : responseReach(ctx.actor) };
+  if (everything) return { formId, taskId, pin, reach: { everything } };
+  const reach = responseReach(ctx.actor);
+  const ownsNone = reach.followsUp && (Boolean(taskId) || !(await ownsTaskWithForm(ctx, formId)));
+  return { formId, taskId, pin, reach: { ...reach, ownsNone } };
 }
 
 /** A photo or signature is evidence from the person who answers, so being able to read a file is not enough. */

@@ -219,10 +219,12 @@ test('a task gives its recipients one version of a form, and only its own follow
   const path = `/forms/${form.id}/responses?taskId=${task.id}`;
   assert.equal(await statusOf(storeManager, path), 404);
   await owner.patch(`/tasks/${task.id}`, { coOwnerIds: [storeManager.id] });
-  assert.deepEqual(
-    (await storeManager.get(path)).items.map((one) => one.answers),
-    [{ units: 3 }],
-  );
+  for (const list of [path, `/forms/${form.id}/responses`]) {
+    assert.deepEqual(
+      (await storeManager.get(list)).items.map((one) => one.answers),
+      [{ units: 3 }],
+    );
+  }
 });
 
 test("a form's owners read the responses given through another manager's task, and learn nothing of the task", async () => {

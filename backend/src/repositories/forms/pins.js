@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { readableBy } from '../items/access.js';
+import { ownedBy, readableBy } from '../items/access.js';
 import { andIf, firstOf } from '../shared/sql.js';
 import { headingColumns } from './forms.js';
 
@@ -17,6 +17,14 @@ export const findReadablePin = ({ db, actor }, formId, taskId) =>
         where p.form_id = ${formId} ${andIf(taskId, () => sql`p.task_id = ${taskId}`)}
           and ${readableBy(actor, 'p.task_id')}
         order by p.version desc limit 1`,
+  );
+
+export const ownsTaskWithForm = async ({ db, actor }, formId) =>
+  Boolean(
+    await firstOf(
+      db,
+      sql`select 1 from form_pins p where p.form_id = ${formId} and ${ownedBy(actor, 'p.task_id')} limit 1`,
+    ),
   );
 
 export const savePin = ({ db, orgId }, taskId, { formId, version }) =>

@@ -4,13 +4,16 @@ import { inScope, personOf } from '../members/people.js';
 import { andIf, anyOf, firstOf, json, rowsOf } from '../shared/sql.js';
 
 /** Whether the response aliased `r` lies in a `reach` from policies/forms.js. */
-function inReach({ orgId, actor }, { everything, followsUp }) {
+function inReach({ orgId, actor }, { everything, followsUp, ownsNone }) {
   if (everything) return sql`true`;
   const own = sql`r.user_id = ${actor.userId}`;
   if (!followsUp) return own;
-  return sql`(${own} or ${ownedBy(actor, 'r.form_id')} or ${ownedBy(actor, 'r.task_id')}
-    or (${inScope(orgId, 'r.user_id', followsUp)} and case when r.task_id is null
-      then ${readableBy(actor, 'r.form_id')} else ${readableBy(actor, 'r.task_id')} end))`;
+  const followed = sql`(${inScope(orgId, 'r.user_id', followsUp)} and (${own} or case when r.task_id is null
+    then ${readableBy(actor, 'r.form_id')} else ${readableBy(actor, 'r.task_id')} end))`;
+  // Without the other ways in, the search can start from the manager's own people.
+  return ownsNone
+    ? followed
+    : sql`(${ownedBy(actor, 'r.form_id')} or ${ownedBy(actor, 'r.task_id')} or ${followed})`;
 }
 
 /** A selection is `{ formId, taskId, version, reach }`. */
