@@ -26,7 +26,8 @@ export const personJson = (now) => sql`case when ${isActive(now)}
 export const personOf = ({ orgId, now }, column) =>
   sql`(select ${personJson(now)} from memberships m where m.org_id = ${orgId} and m.user_id = ${sql.ref(column)})`;
 
-const membersOf = (orgId, groupIds) =>
+/** A query for the ids of the people in the groups, or below them. */
+export const membersOf = (orgId, groupIds) =>
   sql`select user_id from group_members where org_id = ${orgId} and group_id = ${anyOf(groupIds)}`;
 
 /** Whether the person in `column` is in one of the groups, or in a group below one. */

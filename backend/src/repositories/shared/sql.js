@@ -12,7 +12,10 @@ export const anyOf = (ids) => sql`any(${ids}::uuid[])`;
 export const holdsWords = (column, query) =>
   sql`${column} like all(${searchWords(query).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)}::text[])`;
 
-/** For SQL whose values decide between a store and the whole organization: no one plan suits both. */
+/**
+ * For SQL that no one plan suits: its values decide between a store and the whole organization, or it looks up many
+ * rows in a table that one request can grow from a page, where a scan is best, to 100,000 rows.
+ */
 export const plannedAnew = sql.raw(PLAN_ANEW);
 
 /** A condition that applies only when `value` is given. */

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { pageByName } from '../members/pages.js';
 import { inGroups, inScope, personJson } from '../members/people.js';
-import { andIf, anyOf, firstOf, rowsOf } from '../shared/sql.js';
+import { andIf, anyOf, firstOf, plannedAnew, rowsOf } from '../shared/sql.js';
 
 export const unfinished = sql`a.done_at is null and a.withdrawn_at is null`;
 
@@ -31,7 +31,7 @@ const inState = (state, clock) =>
 /** Assignments within a scope, by name, each with its person and the names of its locations. */
 export function listAssignees({ db, orgId, now }, taskId, filters) {
   const { scope, state, clock, userId, locationId, withoutLocation, after, limit } = filters;
-  const wanted = sql`(select a.user_id from assignments a
+  const wanted = sql`(select a.user_id ${plannedAnew} from assignments a
     where a.task_id = ${taskId} and ${inScope(orgId, 'a.user_id', scope)}
       ${andIf(state, () => inState(state, clock))}
       ${andIf(userId, () => sql`a.user_id = ${userId}`)}

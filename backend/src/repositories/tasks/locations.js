@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { inGroups, personOf } from '../members/people.js';
+import { membersOf, personOf } from '../members/people.js';
 import { anyOf, rowsOf } from '../shared/sql.js';
 import { unfinished } from './assignments.js';
-import { among } from './placements.js';
+import { rowsAmong } from './placements.js';
 
 /** Whether the location aliased `l` lies in a scope from policies/people.js. */
 export const locationInScope = (scope) =>
@@ -22,14 +22,18 @@ export const answerForLocation = ({ db, now }, { taskId, locationId }, userId) =
 
 /** Completes the assignments whose locations are all settled, among `who` or at `who.locationId`. Returns whose. */
 export async function settleAssignments({ db, orgId }, taskId, who) {
-  const settledAt = sql`(select max(l.done_at) from task_locations l
-    where l.task_id = ${taskId} and l.location_id = any(a.location_ids) having bool_and(l.done_at is not null))`;
+  const people = who.locationId ? { userIds: sql`array(${membersOf(orgId, [who.locationId])})` } : who;
+  // An upsert finds each row by its key, where an update might read the whole task.
   const rows = await rowsOf(
     db,
-    sql`update assignments a set done_at = ${settledAt}
-        where a.task_id = ${taskId} and ${unfinished} and ${settledAt} is not null
-          and ${who.locationId ? inGroups(orgId, 'a.user_id', [who.locationId]) : among('a.user_id', who)}
-        returning a.user_id`,
+    sql`insert into assignments (task_id, user_id, org_id, assigned_at, counted, location_ids, done_at)
+        select task_id, user_id, org_id, assigned_at, counted, location_ids, settled.at
+        from ${rowsAmong(sql`(select * from assignments where task_id = ${taskId})`, people)} a, lateral (
+          select max(l.done_at) as at from unnest(a.location_ids) id,
+            lateral (select done_at from task_locations where task_id = ${taskId} and location_id = id offset 0) l
+          having bool_and(l.done_at is not null)) settled
+        where ${unfinished}
+        on conflict (task_id, user_id) do update set done_at = excluded.done_at returning user_id`,
   );
   return rows.map(({ userId }) => userId);
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { isPerLocation } from '#domain/tasks.js';
 import { isActive } from '../members/people.js';
-import { anyOf, json } from '../shared/sql.js';
+import { json, plannedAnew } from '../shared/sql.js';
 
 // `who` is a part of the organization: `{ userIds }`, or a range `{ after, upTo }` of user ids.
 // A step is `{ task, userIds, adds, deadlines }`: what one task is to follow. Its `deadlines` are
@@ -10,10 +10,15 @@ import { anyOf, json } from '../shared/sql.js';
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const LAST_ID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
-export const among = (column, { userIds, after, upTo }) =>
+/**
+ * The rows of a subquery whose `user_id` is among `who`. Each of a list is looked up by key, whatever the planner
+ * believes about a task that has only just been sent.
+ */
+export const rowsAmong = (rows, { userIds, after, upTo }) =>
   userIds
-    ? sql`${sql.ref(column)} = ${anyOf(userIds)}`
-    : sql`${sql.ref(column)} > ${after ?? FIRST_ID} and ${sql.ref(column)} <= ${upTo ?? LAST_ID}`;
+    ? sql`(select r.* ${plannedAnew} from unnest(${userIds}::uuid[]) one,
+        lateral (select * from ${rows} r where user_id = one offset 0) r)`
+    : sql`(select * from ${rows} r where user_id > ${after ?? FIRST_ID} and user_id <= ${upTo ?? LAST_ID})`;
 
 const stepRow = ({ task, userIds, adds, deadlines }) => ({
   task_id: task.id,
@@ -37,7 +42,9 @@ export const stepsTable = (steps) => sql`jsonb_to_recordset(${json(steps.map(ste
 export const dueInGroup = sql`coalesce(s.due_ats[array_position(s.zones, g.inherited_time_zone)], s.fallback)`;
 
 // IS TRUE keeps the list a hash that is built once for the step. As a join, it is read again for every row.
-const isAddressed = (id) => sql`(${id} in (select unnest(s.group_ids))) is true`;
+const isIn = (id, ids) => sql`(${id} in (select unnest(${ids}))) is true`;
+
+const isAddressed = (id) => isIn(id, sql`s.group_ids`);
 
 /** A location is targeted if the audience names it, or a group above or inside it. */
 const isTargeted = sql`(s.all_org
@@ -51,8 +58,8 @@ const groupsOf = (orgId, who) => sql`
   from (
     select gm.user_id, g.id, ${isAddressed(sql`g.id`)} as addressed, case when gm.direct then ${dueInGroup} end as due_at,
       case when g.kind = 'location' and not g.archived then ${isTargeted} end as targeted
-    from group_members gm join groups g on g.id = gm.group_id
-    where gm.org_id = ${orgId} and g.org_id = ${orgId} and ${among('gm.user_id', who)} offset 0) placement
+    from ${rowsAmong(sql`(select * from group_members where org_id = ${orgId})`, who)} gm
+      join groups g on g.org_id = ${orgId} and g.id = gm.group_id offset 0) placement
   where addressed or due_at is not null or targeted is not null group by user_id`;
 
 /** The assignment that each of the step's recipients among `who` should have now. */
@@ -61,8 +68,8 @@ export const placed = ({ orgId, now }, who) => sql`
     select user_id, coalesce(location_ids, '{}') as location_ids, coalesce(due_at, s.fallback) as due_at,
       not s.per_location or location_ids is not null or named or role = 'partner' as counted
     from (
-      select m.user_id, m.role, m.user_id in (select unnest(s.named_ids)) as named from memberships m
-      where m.org_id = ${orgId} and ${among('m.user_id', who)} and ${isActive(now)}) people
+      select m.user_id, m.role, ${isIn(sql`m.user_id`, sql`s.named_ids`)} as named
+      from ${rowsAmong(sql`(select * from memberships where org_id = ${orgId})`, who)} m where ${isActive(now)}) people
     full join (${groupsOf(orgId, who)}) groups using (user_id)
     where coalesce(role is not null and (named or addressed or s.all_org and role <> 'partner'), false)
   ) recipients`;

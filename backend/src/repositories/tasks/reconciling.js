@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { andIf, rowsOf } from '../shared/sql.js';
-import { among, dueInGroup, placed, stepsTable } from './placements.js';
+import { dueInGroup, placed, rowsAmong, stepsTable } from './placements.js';
 import { countsByItself, lookForNextReminder } from './progress.js';
 
 /** How the assignments of step `s` differ from what they should be. `gain` is what that adds to the task's total. */
@@ -18,7 +18,7 @@ const differences = (ctx, who) => sql`
     (p.user_id is not null and ${countsByItself('p', sql`s.per_location`)})::int
       - (a.user_id is not null and a.withdrawn_at is null and ${countsByItself('a', sql`s.per_location`)})::int as gain
   from (${placed(ctx, who)}) p
-  full join (select * from assignments where task_id = s.task_id and ${among('user_id', who)}) a using (user_id)`;
+  full join ${rowsAmong(sql`(select * from assignments where task_id = s.task_id)`, who)} a using (user_id)`;
 
 /**
  * Brings unfinished assignments in line with the roster: withdraws whoever left the audience, follows moves and

@@ -23,10 +23,10 @@ export const presentAssignment = (ctx, task, assignment) => ({
 });
 
 export const presentAssignee = (ctx, task, row) => ({
-  ...presentAssignment(ctx, task, row),
   person: row.person,
   locationNames: row.locationNames,
   answeredForLocation: row.answeredForLocation,
+  ...presentAssignment(ctx, task, row),
 });
 
 /** A location as it stands for one of its people: `answered` says whether they gave an answer themselves. */
