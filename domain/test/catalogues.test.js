@@ -60,8 +60,8 @@ function unknownKeys(sourceFolder, catalogueFolders) {
     );
     // A file that is handed its `t` could be in any namespace.
     const namespaces = named.length ? named : [...new Set(known.map((key) => key.split(':')[0]))];
-    return [...text.matchAll(/\b(?:t|problem)\(\s*['`]([^'`]+)['`]/g)]
-      .map(([, key]) => key)
+    return [...text.matchAll(/\b(?:t|problem)\(\s*['`]([^'`]+)['`](, \{ returnObjects)?/g)]
+      .map(([, key, isGroup]) => (isGroup ? key + '.${any}' : key))
       .filter(
         (key) =>
           !(key.includes(':') ? exists(key) : namespaces.some((namespace) => exists(`${namespace}:${key}`))),
