@@ -5,7 +5,8 @@ import { keepAppFiles } from '@/platform/appFiles';
 import { ROUTES } from './registry';
 import { loadAuthStack } from './signedOutScreens';
 
-const PAINT_MS = 250;
+// Frames and not milliseconds, so that a slow device gets longer to draw.
+const FRAMES_TO_DRAW = 15;
 
 const neededOffline = (route) => route.offline || route.sheet || route.name === route.tab;
 
@@ -13,7 +14,7 @@ async function prefetch() {
   // Downloads would compete with the first screen's content.
   if (Platform.OS === 'web') {
     await firstLoadsSettled();
-    await new Promise((resolve) => setTimeout(resolve, PAINT_MS));
+    for (let frame = 0; frame < FRAMES_TO_DRAW; frame++) await new Promise(requestAnimationFrame);
   }
   // One that fails here is tried again when it is opened.
   const loaders = [...ROUTES.filter(neededOffline).map((route) => route.load), loadAuthStack];
