@@ -51,6 +51,8 @@ test('a repeating task is drafted by machine, outlasts a reload, runs, and is pa
   await fill(page, 'Title (German)', 'Kassen öffnen');
   await press(page, 'Draft by machine');
   await see(page, /^Drafted: /);
+  await press(page, 'Arabic');
+  await page.getByRole('button', { name: 'Confirm translation' }).waitFor();
   await pressCard(page, 'Following up');
   await page.getByRole('button', { name: /^Co-owners/ }).click();
   await page.getByRole('checkbox', { name: /^Dana Deputy/ }).click();

@@ -67,8 +67,8 @@ export default function FormResponsesScreen({ route: { params }, navigation }) {
     <DetailScreen
       wide
       scroll={false}
-      title={summary?.title ?? t('responses.title')}
-      subtitle={summary && t('responseCount', { count: summary.total })}
+      title={summary ? t('responseCount', { count: summary.total }) : t('responses.title')}
+      subtitle={summary?.title}
       actions={
         <>
           {summary?.visible > 0 && (

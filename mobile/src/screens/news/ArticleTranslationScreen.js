@@ -43,7 +43,7 @@ function Translator({ article, language }) {
   });
   useKeptValues(form, `article/${article.id}/${language}`);
   const saving = useSaveTranslation(article.id, language);
-  const label = t(stored?.machine || stored?.outdated ? 'translation.confirm' : 'translation.save');
+  const label = t(stored?.machine || stored?.outdated ? 'translations:confirm' : 'translation.save');
   const submitting = useSubmit(form, saving, { label, done: () => t('common:saved') });
   const actions = useTranslationActions(source, language, form);
 

@@ -96,7 +96,7 @@ export function ResponseTable({ formId, selection, fields: allFields }) {
           <View className="flex-row border-y border-line bg-card px-2">
             {columns.map(({ kind, label }, index) => (
               <Cell key={index} kind={kind}>
-                <Text variant="caption" weight="semibold" numberOfLines={2}>
+                <Text variant="caption" weight="semibold" numberOfLines={3}>
                   {label}
                 </Text>
               </Cell>

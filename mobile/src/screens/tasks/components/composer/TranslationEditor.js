@@ -2,6 +2,7 @@ import Bot from 'lucide-react-native/icons/bot';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { TextField } from '@/components/fields/TextField';
 import { languageName } from '@/i18n/format';
 
@@ -17,14 +18,7 @@ export function TranslationEditor({ tag, original, value, errors, onChange }) {
 
   return (
     <>
-      {value.machine && (
-        <Banner
-          tone="draft"
-          icon={Bot}
-          message={t('translations:unconfirmed')}
-          action={{ label: t('common:confirm'), onPress: () => onChange({ machine: false }) }}
-        />
-      )}
+      {value.machine && <Banner tone="draft" icon={Bot} message={t('translations:unconfirmed')} />}
       <TextField
         label={labelled(t('composer.title'))}
         hint={original.title}
@@ -52,6 +46,13 @@ export function TranslationEditor({ tag, original, value, errors, onChange }) {
           onChange={(typed) => onChange({ checklist: withText(id, typed) })}
         />
       ))}
+      {value.machine && (
+        <Button
+          variant="secondary"
+          label={t('translations:confirm')}
+          onPress={() => onChange({ machine: false })}
+        />
+      )}
     </>
   );
 }
