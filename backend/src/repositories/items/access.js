@@ -16,11 +16,11 @@ const OWNERSHIPS = { reader: [false], owner: [true], any: [false, true] };
 /**
  * A subquery with `item_id` and `listed_at` of the actor's newest items of a kind, which costs the same however
  * many items exist. `as` is 'reader', 'owner' or 'any'; `before` is a `[time, id]` cursor; `where` may filter on
- * `a.item_id`.
+ * `a.item_id`. Behind subqueries the planner cannot see the arrays, so it keeps one plan for everybody.
  */
 export const feedOf = (actor, { kind, as = 'any', before, limit, where }) => sql`(
   select distinct newest.listed_at, newest.item_id
-  from unnest(${actor.principals}::uuid[]) principal, unnest(${OWNERSHIPS[as]}::boolean[]) ownership,
+  from unnest((select ${actor.principals}::uuid[])) principal, unnest((select ${OWNERSHIPS[as]}::boolean[])) ownership,
     lateral (
       select a.listed_at, a.item_id from audience_rows a
       where a.org_id = ${actor.orgId} and a.kind = ${kind} and a.principal_id = principal and a.is_owner = ownership

@@ -14,6 +14,10 @@ const columns = (
   a.user_id, a.due_at as own_due_at, a.done_at, a.withdrawn_at, a.counted, to_json(a.checked_ids) as checked_ids,
   a.response_id, a.reopened_at, a.reopen_reason`;
 
+// `offset 0` keeps these as lookups by id, so that one plan serves every request.
+const taskAndItem = (column) => sql`lateral (select * from tasks where id = ${sql.ref(column)} offset 0) t,
+  lateral (select * from items where id = ${sql.ref(column)} offset 0) i`;
+
 const own = ({ orgId, actor }) =>
   sql`a.org_id = ${orgId} and a.user_id = ${actor.userId} and a.withdrawn_at is null`;
 
@@ -36,8 +40,8 @@ export function listAssigned(ctx, { state, after, limit }) {
     sql`select ${columns(ctx)} from (
           select * from assignments a where ${own(ctx)} and ${inState(ctx, state, after)}
             and (select ${readableBy(ctx.actor, 'task_id')})
-          order by ${order} limit ${limit}) a
-        join tasks t on t.id = a.task_id join items i on i.id = a.task_id order by ${order}`,
+          order by ${order} limit ${limit}) a, ${taskAndItem('a.task_id')}
+        order by ${order}`,
   );
 }
 
@@ -54,8 +58,8 @@ export function listByDate(ctx, { owned, after, limit }) {
   return rowsOf(
     ctx.db,
     sql`select ${columns(ctx)}, feed.listed_at from ${feed} feed
-        join tasks t on t.id = feed.item_id join items i on i.id = feed.item_id
-        left join assignments a on a.task_id = feed.item_id and a.user_id = ${actor.userId}
+        left join lateral (select * from assignments where task_id = feed.item_id and user_id = ${actor.userId} offset 0) a
+          on true, ${taskAndItem('feed.item_id')}
         order by feed.listed_at desc, feed.item_id desc`,
   );
 }
