@@ -8,32 +8,40 @@ import { listStops } from './tour/screens.js';
 const { server, open } = await useApp();
 
 const DEAD_END = /Your role cannot open this page|This could not be loaded|Something went wrong/;
+const PLAN = listStops({});
 
-test('every screen opens on the demo, and axe finds no breach of WCAG 2.2 AA on any', async () => {
-  const { people, ids } = await startDemo(server);
-  const stops = listStops(ids);
-  const unvisited = ROUTES.filter((route) => !stops.some((stop) => routeOf(stop) === route));
+let demo;
+
+test('every route has a stop in e2e/tour/screens.js', () => {
+  const unvisited = ROUTES.filter((route) => !PLAN.some((stop) => routeOf(stop) === route));
   assert.deepEqual(
     unvisited.map(({ name }) => name),
     [],
-    'Each route needs a stop in e2e/tour/screens.js',
   );
-
-  const faults = [];
-  await tour({
-    stops,
-    people,
-    async open(person) {
-      const page = await open(person, { language: 'en' });
-      page.on('response', (reply) => reply.status() > 401 && faults.push(`${reply.status()} ${reply.url()}`));
-      return page;
-    },
-    async look(page, { name, address }) {
-      const found = await accessibilityBreaches(page);
-      if (new URL(page.url()).pathname !== address.split('?')[0]) found.push(`it led to ${page.url()}`);
-      found.push(...(await page.getByText(DEAD_END).filter({ visible: true }).allTextContents()));
-      faults.push(...found.map((fault) => `${name}: ${fault}`));
-    },
-  });
-  assert.deepEqual(faults, []);
 });
+
+for (const as of new Set(PLAN.map((stop) => stop.as))) {
+  test(`as ${as ?? 'a visitor'}, each screen opens, and axe finds no breach of WCAG 2.2 AA`, async () => {
+    const { people, ids } = await (demo ??= startDemo(server));
+    const faults = [];
+    await tour({
+      stops: listStops(ids).filter((stop) => stop.as === as),
+      people,
+      async open(person) {
+        const page = await open(person, { language: 'en' });
+        page.on(
+          'response',
+          (reply) => reply.status() > 401 && faults.push(`${reply.status()} ${reply.url()}`),
+        );
+        return page;
+      },
+      async look(page, { name, address }) {
+        const found = await accessibilityBreaches(page);
+        if (new URL(page.url()).pathname !== address.split('?')[0]) found.push(`it led to ${page.url()}`);
+        found.push(...(await page.getByText(DEAD_END).filter({ visible: true }).allTextContents()));
+        faults.push(...found.map((fault) => `${name}: ${fault}`));
+      },
+    });
+    assert.deepEqual(faults, []);
+  });
+}

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { picture } from '#testing/pictures.js';
+import { chooseFile } from './support/gestures.js';
 import {
   assertAccessible,
   fill,
@@ -40,8 +41,11 @@ test('a member shares the first post with a file, and a colleague likes it and c
   await press(page, 'Share');
   await see(page, 'Write something, or add a file.');
   await fill(page, 'Your post', 'Here is next week’s rota.');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose file')]);
-  await chooser.setFiles({ name: 'rota.txt', mimeType: 'text/plain', buffer: Buffer.from('Monday') });
+  await chooseFile(page, 'Choose file', {
+    name: 'rota.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('Monday'),
+  });
   await see(page, '1 KB');
   await check(page, 'composer');
   await press(page, 'Share');
@@ -68,8 +72,11 @@ test('a post begun offline outlasts a restart, and is shared with a photo', asyn
   await see(page, /^You are offline. What you write is kept/);
   await setOnline(page, true);
   await page.reload();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose photo')]);
-  await chooser.setFiles({ name: 'display.png', mimeType: 'image/png', buffer: await picture() });
+  await chooseFile(page, 'Choose photo', {
+    name: 'display.png',
+    mimeType: 'image/png',
+    buffer: await picture(),
+  });
   await see(page, /^\d+ KB$/);
   await press(page, 'Share');
   await page
