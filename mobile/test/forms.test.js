@@ -35,7 +35,9 @@ test('typing in a form of 100 fields draws only that field', async () => {
   ]);
   const text = jest.spyOn(TextModule, 'Text');
   await renderApp(await org.addPerson('Mia'), 'FormFill', { id: form.id });
-  const input = await screen.findByLabelText('Question 7');
+  // The end of a long form is drawn after its top.
+  await screen.findByLabelText('Question 97');
+  const input = screen.getByLabelText('Question 7');
   const questionsDrawnBy = async (typed) => {
     text.mockClear();
     await act(async () => fireEvent.changeText(input, typed));
