@@ -1,4 +1,5 @@
 import { join } from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import { migrate } from './migrate.js';
 import { openNotifications } from './notifications.js';
@@ -39,7 +40,15 @@ export async function openEngine(config, { log, directory }) {
   );
   // A lost connection fails its queries, but would also end the process if nothing listened.
   engine.pool.on('connect', (client) => client.on('error', () => {}));
-  return engine;
+    return {
+    ...engine,
+    async close() {
+      // An ending pool leaves its queue unanswered, and a job worker in it would keep the process alive.
+      while (engine.pool.waitingCount) await delay(10);
+      await engine.close();
+    },
+  };
+
 }
 
 /** Opens the database and migrates it. */
