@@ -5,10 +5,11 @@ import { ensureInstalled } from './lib/install.js';
 import { MOBILE, node, npm, ROOT, say } from './lib/run.js';
 import { ensureWebApp } from './lib/webApp.js';
 
+const concurrency = Math.min(availableParallelism(), 4);
+
 async function nodeTests(folder) {
   const files = listFiles(join(ROOT, folder)).filter((file) => file.endsWith('.test.js'));
   if (files.length === 0) throw new Error(`No tests were found in ${folder}`);
-  const concurrency = Math.min(availableParallelism(), 4);
   await node(['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, ...files]);
 }
 
@@ -16,7 +17,10 @@ const SUITES = {
   lint: () => npm(['run', '--silent', 'lint']),
   domain: () => nodeTests('domain/test'),
   backend: () => nodeTests('backend/test'),
-  mobile: () => node([join(ROOT, 'node_modules/jest/bin/jest.js'), '--ci'], { cwd: MOBILE }),
+  mobile: () =>
+    node([join(ROOT, 'node_modules/jest/bin/jest.js'), '--ci', `--maxWorkers=${concurrency}`], {
+      cwd: MOBILE,
+    }),
   e2e: () => ensureWebApp().then(() => nodeTests('e2e')),
 };
 
