@@ -9,7 +9,6 @@ const TRANSFORMED = [
   '@?expo',
   '@formatjs',
   '@gorhom',
-  '@hookform',
   '@reduxjs',
   '@sentry/react-native',
   '@shopify',
