@@ -17,7 +17,6 @@ export const API_PREFIX = '/api/v1';
  * - `run(ctx, { params, query, body, device, request, reply })`, in one transaction, read-only for a GET unless
  *   `readOnly` says otherwise. With `transaction: false`, for slow work, `ctx` has `transact(work)` in place of `db`.
  * - `eager`: the option of `asCaller`, for the busiest routes.
-
  */
 export async function loadRoutes() {
   return (await collectFolder(new URL('endpoints/', import.meta.url))).map((definition) => {

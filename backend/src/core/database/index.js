@@ -40,7 +40,7 @@ export async function openEngine(config, { log, directory }) {
   );
   // A lost connection fails its queries, but would also end the process if nothing listened.
   engine.pool.on('connect', (client) => client.on('error', () => {}));
-    return {
+  return {
     ...engine,
     async close() {
       // An ending pool leaves its queue unanswered, and a job worker in it would keep the process alive.
@@ -48,7 +48,6 @@ export async function openEngine(config, { log, directory }) {
       await engine.close();
     },
   };
-
 }
 
 /** Opens the database and migrates it. */
