@@ -21,7 +21,14 @@ function openPostgres({ databaseUrl, databasePoolSize }) {
     keepAliveInitialDelayMillis: 10_000,
   };
   const options = PLANNER_SETTINGS.map((setting) => `-c ${setting}`).join(' ');
-  const pool = new pg.Pool({ ...connection, max: databasePoolSize, pipeline: true, options });
+  const pool = new pg.Pool({
+    ...connection,
+    max: databasePoolSize,
+    // A new connection has to plan every statement again.
+    idleTimeoutMillis: 10 * 60_000,
+    pipeline: true,
+    options,
+  });
   return {
     pool,
     close: () => pool.end(),

@@ -2,6 +2,7 @@ import pg from 'pg';
 import { PLAN_ANEW } from './planner.js';
 import { createQueryBuilder } from './queryBuilder.js';
 import { RESTRICTED_ROLE } from './restrictedRole.js';
+import { RowsQuery } from './rows.js';
 
 export const ALL_ORGANIZATIONS = Symbol('all organizations');
 
@@ -43,11 +44,14 @@ export function createTransact(pool, { needsRestrictedRole, onStatement }) {
   return async function transact({ scope, readOnly }, work) {
     const client = await pool.connect();
     let open = true;
-    function query(text, values, rowMode) {
+    function admit(text, values) {
       if (!open) throw new Error('The transaction has ended');
       onStatement?.(text);
-      return send(client, { text, values, rowMode, name: statementName(text, values) });
+      return statementName(text, values);
     }
+    const query = (text, values) => send(client, { text, values, name: admit(text, values) });
+    const queryRows = (text, values) =>
+      send(client, new RowsQuery(text, values, admit(text, values))).answer();
     const setScope = (next) => query(scopeSettings(next));
 
     const end = async (command) => {
@@ -67,7 +71,7 @@ export function createTransact(pool, { needsRestrictedRole, onStatement }) {
     try {
       [, result] = await Promise.all([
         begun,
-        work({ db: createQueryBuilder(query), connection: { query }, setScope }),
+        work({ db: createQueryBuilder(queryRows), connection: { query }, setScope }),
       ]);
     } catch (error) {
       await end('ROLLBACK').catch(() => {});
