@@ -21,15 +21,12 @@ const taskAndItem = (column) => sql`lateral (select * from tasks where id = ${sq
 const own = ({ orgId, actor }) =>
   sql`a.org_id = ${orgId} and a.user_id = ${actor.userId} and a.withdrawn_at is null`;
 
-// A subquery and not a join, so that every plan starts from the person's own few rows.
-const stillToDo = sql`a.done_at is null and (select status = 'sent' from tasks where id = a.task_id)`;
-
 function inState({ now }, state, after) {
   if (state === 'done') {
     return sql`a.done_at is not null ${andIf(after, ([time, id]) => sql`(a.done_at, a.task_id) < (${time}, ${id})`)}`;
   }
-  return sql`${state === 'open' ? sql`(a.due_at is null or a.due_at >= ${now})` : sql`a.due_at < ${now}`}
-    ${andIf(after, ([time, id]) => sql`(coalesce(a.due_at, ${NEVER}), a.task_id) > (${time}, ${id})`)} and ${stillToDo}`;
+  return sql`a.done_at is null and ${state === 'open' ? sql`(a.due_at is null or a.due_at >= ${now})` : sql`a.due_at < ${now}`}
+    ${andIf(after, ([time, id]) => sql`(coalesce(a.due_at, ${NEVER}), a.task_id) > (${time}, ${id})`)}`;
 }
 
 /** The actor's assignments in a state: the nearest deadline first, or the latest completion. */
@@ -37,11 +34,12 @@ export function listAssigned(ctx, { state, after, limit }) {
   const order = state === 'done' ? sql`a.done_at desc, a.task_id desc` : sql`a.done_at, a.due_at, a.task_id`;
   return rowsOf(
     ctx.db,
+    // Sorted first, so that tasks are looked up only until the page is full.
     sql`select ${columns(ctx)} from (
           select * from assignments a where ${own(ctx)} and ${inState(ctx, state, after)}
-            and (select ${readableBy(ctx.actor, 'task_id')})
-          order by ${order} limit ${limit}) a, ${taskAndItem('a.task_id')}
-        order by ${order}`,
+          order by ${order} offset 0) a, ${taskAndItem('a.task_id')}
+        where (a.done_at is not null or t.status = 'sent') and (select ${readableBy(ctx.actor, 't.id')})
+        order by ${order} limit ${limit}`,
   );
 }
 
@@ -63,6 +61,9 @@ export function listByDate(ctx, { owned, after, limit }) {
         order by feed.listed_at desc, feed.item_id desc`,
   );
 }
+
+// A subquery and not a join, so that every plan starts from the person's own few rows.
+const stillToDo = sql`a.done_at is null and (select status = 'sent' from tasks where id = a.task_id)`;
 
 export const countToDo = ({ db }, actors) =>
   countForEach(
