@@ -13,6 +13,7 @@ import { issueSetupLink } from '#services/accounts/organizations.js';
 import { resumeJobs } from '#services/operations/upkeep.js';
 import { loadHooks } from '#services/shared/hooks.js';
 import { installationSecret } from '#services/shared/installationSecret.js';
+import { createSharedReads } from '#services/shared/sharedReads.js';
 import { createApp } from './api/app.js';
 import { startRealtime } from './realtime/index.js';
 import { loadJobs } from './workers/index.js';
@@ -41,6 +42,7 @@ async function openRuntime(config, options, closers) {
 
   runtime.database = await openDatabase(config, { ...options, log });
   closers.push(runtime.database.close);
+  runtime.readShared = createSharedReads(runtime);
   const { pool, needsRestrictedRole, directory } = runtime.database;
   if (directory) closers.push(await serveSnapshots({ dataDir: config.dataDir, directory, pool, log }));
 

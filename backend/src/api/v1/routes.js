@@ -1,4 +1,5 @@
 import contentDisposition from 'content-disposition';
+import { LRUCache } from 'lru-cache';
 import { ID_PATTERN } from '#domain/ids.js';
 import { Download } from '#core/download.js';
 import { successEnvelope } from '#core/envelope.js';
@@ -16,7 +17,7 @@ export const API_PREFIX = '/api/v1';
  * - `query`, `body`, `returns`: yup schemas. `accepts` and `produces` name media types other than JSON.
  * - `run(ctx, { params, query, body, device, request, reply })`, in one transaction, read-only for a GET unless
  *   `readOnly` says otherwise. With `transaction: false`, for slow work, `ctx` has `transact(work)` in place of `db`.
- * - `eager`: the option of `asCaller`, for the busiest routes.
+ * - `shared`: the option of `asCaller`, for the busiest lists.
  */
 export async function loadRoutes() {
   return (await collectFolder(new URL('endpoints/', import.meta.url))).map((definition) => {
@@ -25,13 +26,23 @@ export async function loadRoutes() {
   });
 }
 
+// Most lists are asked for with the same few queries, and yup takes as long over one as the database over a lookup.
+const validQueries = new LRUCache({
+  max: 200,
+  memoMethod: (_key, _stale, { context: [schema, query] }) => validate(schema, { ...query }),
+});
+
+function readQuery(route, { query }) {
+  return { ...validQueries.memo(route.route + JSON.stringify(query), { context: [route.query, query] }) };
+}
+
 function readCall(route, request, reply) {
   for (const [name, value] of Object.entries(request.params)) {
     if (/^id$|Id$/.test(name) && !ID_PATTERN.test(value)) throw notFound();
   }
   return {
     params: request.params,
-    query: route.query && validate(route.query, { ...request.query }),
+    query: route.query && readQuery(route, request),
     body: route.body && validate(route.body, request.body),
     device: { ip: request.ip, userAgent: (request.headers['user-agent'] ?? '').slice(0, 300) },
     request,
@@ -42,8 +53,8 @@ function readCall(route, request, reply) {
 async function runRoute(runtime, route, request, reply) {
   const transact = (work, options) => asCaller(runtime, request.caller, route.access, work, options);
   if (route.transaction) {
-    const { readOnly, eager } = route;
-    return transact((ctx) => route.run(ctx, readCall(route, request, reply)), { readOnly, eager });
+    const { readOnly, shared } = route;
+    return transact((ctx) => route.run(ctx, readCall(route, request, reply)), { readOnly, shared });
   }
   const who = ({ orgId, actor, user }) => ({ orgId, actor, user });
   const caller = route.access === 'public' ? {} : await transact(who, { readOnly: true });

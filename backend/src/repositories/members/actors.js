@@ -5,10 +5,10 @@ import { isActive, isPlaced } from './people.js';
 const activeMemberships = (userId, now) => sql`
   select m.org_id, m.user_id, m.role, m.language, m.last_active_at,
     least(m.access_ends_at, placed.ends_at) as access_ends_at,
-    coalesce(placed.group_ids, '{}') as group_ids, coalesce(placed.reach_ids, '{}') as reach_ids,
+    coalesce(placed.group_ids, '[]') as group_ids, coalesce(placed.reach_ids, '[]') as reach_ids,
     o.name as org_name, o.default_language, o.time_zone, o.read_tracking, o.members_post_to_all
   from memberships m join organizations o on o.id = m.org_id,
-    lateral (select array_agg(group_id) filter (where direct) as group_ids, array_agg(group_id) as reach_ids,
+    lateral (select json_agg(group_id) filter (where direct) as group_ids, json_agg(group_id) as reach_ids,
         min(ends_at) as ends_at
       from group_members where org_id = m.org_id and user_id = m.user_id and ${isPlaced(now)}) placed
   where m.user_id = ${userId} and ${isActive(now)}`;
@@ -19,14 +19,19 @@ export const findActiveMembership = ({ db, orgId, now }, userId) =>
 export const findActiveMemberships = ({ db, orgId, now }, userIds) =>
   rowsOf(db, sql`${activeMemberships(anyOf(userIds), now)} and m.org_id = ${orgId}`);
 
-/** No row if the sign-in has ended, and a row without a role if it has no access to the organization. */
-export const findSessionMembership = ({ db, orgId, now }, { userId, sessionId }) =>
-  firstOf(
+/**
+ * For each sign-in, in their order: nothing if it has ended, and a row without a role if it has no access to the
+ * organization. Behind a subquery the planner cannot see the array, so it keeps one plan for any length.
+ */
+export async function findSessionMemberships({ db, orgId, now }, sessionIds) {
+  const rows = await rowsOf(
     db,
-    sql`select membership.* from sessions s
-        left join (${activeMemberships(userId, now)} and m.org_id = ${orgId}) membership on true
-        where s.id = ${sessionId}`,
+    sql`select s.id as session_id, membership.* from unnest((select ${sessionIds}::uuid[])) asked,
+          lateral (select id, user_id from sessions where id = asked offset 0) s
+        left join lateral (${activeMemberships(sql`s.user_id`, now)} and m.org_id = ${orgId} offset 0) membership on true`,
   );
+  return sessionIds.map((id) => rows.find(({ sessionId }) => sessionId === id));
+}
 
 export const listActiveMemberships = ({ db, now }, userId, { after, limit = null } = {}) =>
   rowsOf(

@@ -6,7 +6,7 @@ import { findSessionUser } from '#repositories/accounts/sessions.js';
 import {
   findActiveMembership,
   findActiveMemberships,
-  findSessionMembership,
+  findSessionMemberships,
   listActiveMemberships,
   listSessionMemberships,
 } from '#repositories/members/actors.js';
@@ -38,8 +38,7 @@ function noteActivity({ runtime, orgId, now, afterCommit }, { userId, lastActive
   );
 }
 
-async function checkMember(ctx, caller, access) {
-  const membership = await findSessionMembership(ctx, caller.identity);
+function admit(ctx, caller, access, membership) {
   if (!membership) throw new Refusal('NOT_SIGNED_IN');
   if (!membership.role) throw new Refusal('NO_ACTIVE_MEMBERSHIP');
   const actor = toActor(membership);
@@ -49,17 +48,25 @@ async function checkMember(ctx, caller, access) {
   return actor;
 }
 
-function asMember(runtime, caller, access, work, { readOnly, eager } = {}) {
-  if (!ID_PATTERN.test(caller.orgId)) throw new Refusal('NO_ACTIVE_MEMBERSHIP');
-  const check = (ctx) => checkMember(ctx, caller, access);
-  if (eager) return workEagerly(runtime, caller, { check, work, readOnly });
+function asMember(runtime, caller, access, work, { readOnly, shared, eager } = {}) {
+  const { orgId, identity } = caller;
+  if (!ID_PATTERN.test(orgId)) throw new Refusal('NO_ACTIVE_MEMBERSHIP');
+  if (shared) {
+    return runtime.readShared(orgId, identity.sessionId, (ctx, membership) =>
+      work({ ...ctx, actor: admit(ctx, caller, access, membership) }),
+    );
+  }
+  const check = async (ctx) =>
+    admit(ctx, caller, access, (await findSessionMemberships(ctx, [identity.sessionId]))[0]);
+  if (eager) return workEagerly(runtime, caller, { check, work });
   const authorized = async (ctx) => work({ ...ctx, actor: await check(ctx) });
-  return inOrganization(runtime, caller.orgId, authorized, { readOnly });
+  return inOrganization(runtime, orgId, authorized, { readOnly });
 }
 
 /**
- * Runs `work` in a transaction in which the caller's sign-in, membership and role are checked. `eager` is for busy
- * work that does nothing outside its transaction: see eagerWork.js.
+ * Runs `work` in a transaction in which the caller's sign-in, membership and role are checked. Two options are for
+ * busy work that does nothing outside its transaction: `shared` for a quick read (sharedReads.js), and `eager` for a
+ * change (eagerWork.js).
  */
 export async function asCaller(runtime, caller, access, work, options) {
   if (access === 'public') return acrossOrganizations(runtime, work, options);

@@ -8,10 +8,10 @@ const lastSeen = new LRUCache({ max: REMEMBERED_ACTORS });
 
 class ActorChanged extends Error {}
 
-async function besideCheck(ctx, expected, { check, work, readOnly }) {
+async function besideCheck(ctx, expected, { check, work }) {
   const checking = check(ctx);
-  // A read shares the check's write to the database. A change is prepared while the database is on the check.
-  const working = Promise.resolve(readOnly || setImmediate()).then(() => work({ ...ctx, actor: expected }));
+  // The change is prepared while the database is on the check.
+  const working = setImmediate().then(() => work({ ...ctx, actor: expected }));
   await Promise.allSettled([checking, working]);
   if (!isDeepStrictEqual(await checking, expected)) throw new ActorChanged();
   return working;
@@ -23,7 +23,7 @@ async function besideCheck(ctx, expected, { check, work, readOnly }) {
  */
 export async function workEagerly(runtime, { identity, orgId }, unit) {
   const key = identity.userId + orgId;
-  const transact = (run) => inOrganization(runtime, orgId, run, { readOnly: unit.readOnly });
+  const transact = (run) => inOrganization(runtime, orgId, run);
 
   const expected = lastSeen.get(key);
   if (expected) {

@@ -22,7 +22,7 @@ export default [
     route: 'GET /conversations',
     summary: "The caller's conversations, latest message first",
     access: 'member',
-    eager: true,
+    shared: true,
     query: pageQuery(),
     returns: page(conversation),
     run: (ctx, { query }) => listConversations(ctx, query),

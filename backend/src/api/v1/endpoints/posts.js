@@ -11,7 +11,7 @@ export default [
     route: 'GET /posts',
     summary: 'The timeline: posts and polls, newest first',
     access: 'member',
-    eager: true,
+    shared: true,
     query: pageQuery(),
     returns: page(post),
     run: (ctx, { query }) => listPosts(ctx, query),

@@ -12,7 +12,7 @@ export default [
     summary:
       "The caller's assignments in one `state`, most urgent first; otherwise tasks by date, such as `owned` ones",
     access: 'member',
-    eager: true,
+    shared: true,
     query: tasksQuery,
     returns: page(listedTask),
     run: (ctx, { query }) => listTasks(ctx, query),
