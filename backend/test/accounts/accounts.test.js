@@ -92,6 +92,27 @@ describe('invites', () => {
     assert.match(await subjectOf('Northwind', 'ar'), /\u2068Northwind\u2069/);
   });
 
+  it('show in the audit log by address, then by the member who accepted, and by nobody after erasure', async () => {
+    const email = newAddress();
+    const { invitee, token } = await inviteTo(org, email);
+    async function loggedName() {
+      const { items } = await org.admin.get('/audit?area=invite');
+      return items.find(({ action, targetId }) => action === 'invite.sent' && targetId === invitee.inviteId)
+        .targetName;
+    }
+    assert.equal(await loggedName(), email);
+
+    const session = await stranger.post('/invites/accept', {
+      token,
+      displayName: 'Noor Haddad',
+      password: PASSWORD,
+    });
+    assert.equal(await loggedName(), 'Noor Haddad');
+
+    await server.actAs(session).post('/me/deletion', { password: PASSWORD });
+    assert.equal(await loggedName(), null);
+  });
+
   it('can be sent again, be revoked, and expire', async () => {
     const email = newAddress();
     const { invitee } = await inviteTo(org, email);

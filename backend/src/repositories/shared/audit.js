@@ -16,7 +16,11 @@ export const listAuditEntries = (ctx, { area, before, limit }) =>
           coalesce(
             (select display_name from memberships where org_id = e.org_id and user_id = e.target_id),
             (select name from groups where id = e.target_id),
-            (select email from invites where id = e.target_id)) as target_name
+            (select email from invites where id = e.target_id),
+            (select m.display_name from audit_entries accepted
+              join memberships m on m.org_id = accepted.org_id and m.user_id = accepted.actor_id
+              where accepted.org_id = e.org_id and accepted.target_id = e.target_id
+                and accepted.action = 'invite.accepted')) as target_name
         from audit_entries e where e.org_id = ${ctx.orgId}
           ${andIf(area, () => sql`split_part(e.action, '.', 1) = ${area}`)}
           ${andIf(before, ([id]) => sql`e.id < ${id}`)}
