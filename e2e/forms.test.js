@@ -82,7 +82,7 @@ test('acceptance 7: after a field is added, old responses show version 1 and new
 });
 
 test('a manager builds, reorders, translates and previews a form with a conditional field', async () => {
-  const { manager } = await addTeam();
+  const { manager, mia } = await addTeam('de');
   const page = await open(manager, { path: '/forms' });
   await press(page, 'New form');
   await fill(page, 'Title', 'Delivery');
@@ -114,6 +114,7 @@ test('a manager builds, reorders, translates and previews a form with a conditio
   await fill(page, 'Damaged', 'Beschädigt');
   await press(page, 'Draft by machine');
   await see(page, 'Drafted: German.');
+  await see(page, /^A machine drafted this/);
   await press(page, 'Preview');
   await press(page, 'German', 'tab');
   await seeNo(page, '[de] The damage');
@@ -132,6 +133,20 @@ test('a manager builds, reorders, translates and previews a form with a conditio
     ],
   );
   assert.deepEqual([crates.min, photo.showIf, others], [0.5, { fieldId: state.id, equals: 'Damaged' }, []]);
+
+  await manager.patch(`/forms/${id}`, { status: 'published', audience: { allOrg: true } });
+  const task = await manager.post('/tasks', { title: 'Unload', formId: id, audience: { allOrg: true } });
+  const reader = await open(mia, { path: `/tasks/${task.id}` });
+  await see(reader, /^Maschinelle Übersetzung/);
+  await reader.goto(`/forms/${id}`);
+  await see(reader, /^Maschinelle Übersetzung/);
+
+  await page.goto(`/forms/build?id=${id}`);
+  await press(page, 'Translate', 'tab');
+  await press(page, 'Confirm translation');
+  await press(page, 'Publish changes');
+  await see(page, 'Version 2 is published.');
+  assert.equal((await mia.get(`/forms/${id}`)).machineTranslated, false);
 });
 
 test('choices, a date and a bounded number are filled in with the keyboard alone', async () => {

@@ -51,6 +51,7 @@ const heading = {
   description: string,
   language: string,
   shownLanguage: string,
+  machineTranslated: boolean,
 };
 
 /** One version in the reader's language, as a task or a response carries it. */

@@ -178,6 +178,17 @@ test('answers add up across languages and versions', async () => {
   assert.deepEqual(await countsIn('?version=2'), ['Good 0', 'Wet 1']);
 });
 
+test('readers of a language that a machine drafted are told so, until an owner confirms it', async () => {
+  const inGerman = (more) => ({ translations: { de: { title: 'Prüfung', ...more } } });
+  const { id } = await publish([field('note', 'shortText')], inGerman({ machine: true }));
+  const isTold = async (person) => (await person.get(`/forms/${id}`)).machineTranslated;
+  assert.deepEqual([await isTold(jonas), await isTold(mia)], [true, false]);
+
+  await owner.patch(`/forms/${id}`, inGerman({ machine: false }));
+  assert.equal(await isTold(jonas), false);
+  assert.equal((await owner.patch(`/forms/${id}`, inGerman())).version, 2);
+});
+
 test("an export opens in the reader's spreadsheet, and text stays text", async () => {
   const form = await publish([field('note', 'longText', { label: '=1+1' }), field('cold', 'number')]);
   await answer(mia, form, { note: '=SUM(A1);"Käse"\nline two', cold: -18.5 });

@@ -21,6 +21,7 @@ export function wordHeading(form, readerLanguage) {
     description: words.description || form.description,
     language: form.language,
     shownLanguage: language,
+    machineTranslated: Boolean(words.machine),
   };
 }
 

@@ -93,8 +93,13 @@ export const formChangesSchema = yup.object({
   title: text(LIMITS.title).notBlank(),
   description: text(FORM_LIMITS.description),
   language: languageTag(),
+  // `machine` marks a language that holds drafts which nobody has checked.
   translations: byLanguage(
-    yup.object({ title: text(LIMITS.title), description: text(FORM_LIMITS.description) }),
+    yup.object({
+      title: text(LIMITS.title),
+      description: text(FORM_LIMITS.description),
+      machine: yup.boolean(),
+    }),
   ),
   fields,
   status: choice(FORM_STATUSES),

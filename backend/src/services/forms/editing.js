@@ -25,7 +25,12 @@ const storedField = ({ id = newId(), ...field }) => ({ id, ...compact(field) });
 
 // A language counts as offered even before its title is translated.
 const storedTranslations = (translations) =>
-  Object.fromEntries(Object.entries(translations).map(([tag, words]) => [tag, compact(words)]));
+  Object.fromEntries(
+    Object.entries(translations).map(([tag, { machine, ...words }]) => [
+      tag,
+      compact({ ...words, machine: machine || null }),
+    ]),
+  );
 
 /** The form after `changes`. Changing what a frozen version asks starts the next version. */
 function revise(before, { fields = before.fields, translations = before.translations, ...changes }) {

@@ -32,7 +32,7 @@ const presentListing = (actor, form) => ({
 });
 
 function asWritten({ title, description, language, translations, fields }) {
-  return { title, description, shownLanguage: language, translations, fields };
+  return { title, description, shownLanguage: language, machineTranslated: false, translations, fields };
 }
 
 /** In the reader's language or, with `original`, as its owners wrote it, translations included. */

@@ -7,14 +7,16 @@ import { ChoiceField } from '@/components/fields/ChoiceField';
 import { FormFields } from '@/components/forms/FormFields';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { LanguageNote } from '@/components/translations/LanguageNote';
 import { useAnswers } from '@/hooks/useAnswers';
 
 import { Checklist, FixedChecklist } from './Checklist';
 
 function TaskForm(fields) {
-  const { title, description, shownLanguage } = fields.fill.form;
+  const { title, description, shownLanguage, machineTranslated } = fields.fill.form;
   return (
     <Section title={title}>
+      {machineTranslated && <LanguageNote item={fields.fill.form} />}
       {description ? <Text language={shownLanguage}>{description}</Text> : null}
       <FormFields {...fields} />
     </Section>
