@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { newAddress } from '#testing/world.js';
 import { see, test, useApp } from './support/index.js';
-import { pressKeyOn, seeFocusOn, tabTo } from './support/keyboard.js';
+import { pressKeyOn, seeFocusOn, tabBackTo, tabTo } from './support/keyboard.js';
 
 const { server, open } = await useApp();
 
@@ -77,4 +77,80 @@ test('Enter submits a form, Escape closes a sheet or a question, and the focus r
   await seeFocusOn(page, 'button', 'Invite');
   const [{ role, groupIds }] = (await org.admin.get('/members?status=invited')).items;
   assert.deepEqual([role, groupIds], ['manager', [store.id]]);
+});
+
+test('with the keyboard alone, a manager writes, formats and publishes an article', async () => {
+  const org = await server.addOrganization();
+  const store = await org.addGroup('Store 12');
+  const mia = await org.addPerson('Mia Member', { groupIds: [store.id] });
+  const page = await open(org.admin, { path: '/news', size: 'desk' });
+  const { keyboard } = page;
+
+  await pressKeyOn(page, 'Enter', 'button', 'New article');
+  await tabTo(page, 'textbox', 'Title');
+  await keyboard.type('Stocktake');
+  await tabTo(page, 'textbox', 'Text');
+  await keyboard.type('On Friday.\nBring gloves');
+  await keyboard.press('Shift+Home');
+  await tabBackTo(page, 'button', 'Bold');
+  await keyboard.press('Enter');
+  await seeFocusOn(page, 'textbox', 'Text');
+
+  await pressKeyOn(page, 'Enter', 'button', /^Audience/);
+  await pressKeyOn(page, 'Space', 'checkbox', /^Store 12/);
+  await pressKeyOn(page, 'Enter', 'button', 'Done · 1 person');
+  await seeFocusOn(page, 'button', /^Audience/);
+  await pressKeyOn(page, 'Space', 'switch', 'Pin to the top');
+  await pressKeyOn(page, 'Enter', 'button', 'Publish');
+  await see(page, '0% read');
+
+  const [{ id }] = (await mia.get('/news')).items;
+  const { title, body, pinned } = await mia.get(`/news/${id}`);
+  assert.deepEqual([title, body, pinned], ['Stocktake', 'On Friday.\n**Bring gloves**', true]);
+});
+
+test('with the keyboard alone, a manager builds, reorders and publishes a form', async () => {
+  const org = await server.addOrganization();
+  const mia = await org.addPerson('Mia Member');
+  const page = await open(org.admin, { path: '/forms', size: 'desk' });
+  const { keyboard } = page;
+
+  async function addField(type, question) {
+    await pressKeyOn(page, 'Enter', 'button', 'Add field');
+    await pressKeyOn(page, 'Enter', 'button', type);
+    await seeFocusOn(page, 'textbox', 'Question');
+    await keyboard.type(question);
+  }
+
+  await pressKeyOn(page, 'Enter', 'button', 'New form');
+  await tabTo(page, 'textbox', 'Title');
+  await keyboard.type('Delivery');
+  await addField('Date', 'Day');
+  await addField('Long text', 'A mistake');
+  await pressKeyOn(page, 'Enter', 'button', 'Delete field');
+  await addField('Single choice', 'State');
+  await tabTo(page, 'textbox', 'Option 1');
+  await keyboard.type('Good');
+  await tabTo(page, 'textbox', 'Option 2');
+  await keyboard.type('Wet\n');
+  await seeFocusOn(page, 'textbox', 'Option 3');
+  await keyboard.type('Warm');
+  await pressKeyOn(page, 'Space', 'switch', 'Required');
+  await pressKeyOn(page, 'Enter', 'button', 'Move up');
+
+  await pressKeyOn(page, 'Enter', 'button', /^Audience/);
+  await pressKeyOn(page, 'Space', 'checkbox', /^Whole organization/);
+  await pressKeyOn(page, 'Enter', 'button', 'Done · 2 people');
+  await pressKeyOn(page, 'Enter', 'button', 'Publish');
+  await see(page, 'Version 1 is published.');
+
+  const [{ id }] = (await mia.get('/forms?view=open')).items;
+  const { fields } = await mia.get(`/forms/${id}`);
+  assert.deepEqual(
+    fields.map(({ label, required, options }) => [label, required, options]),
+    [
+      ['State', true, ['Good', 'Wet', 'Warm']],
+      ['Day', false, undefined],
+    ],
+  );
 });

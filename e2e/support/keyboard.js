@@ -16,15 +16,17 @@ function focusFault() {
 }
 
 /** Presses Tab until a control has the focus, and checks that each stop on the way can be seen. Gives their number. */
-export async function tabTo(page, role, name) {
+export async function tabTo(page, role, name, key = 'Tab') {
   const target = page.getByRole(role, { name, exact: true });
   for (let presses = 0; presses < MOST_TABS; presses += 1) {
     if (await hasFocus(target)) return presses;
-    await page.keyboard.press('Tab');
+    await page.keyboard.press(key);
     assert.equal(await page.evaluate(focusFault), null);
   }
   assert.fail(`Tab does not reach the ${role} "${name}"`);
 }
+
+export const tabBackTo = (page, role, name) => tabTo(page, role, name, 'Shift+Tab');
 
 /** Tabs to a control and presses a key on it. */
 export async function pressKeyOn(page, key, role, name) {

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FORM_LIMITS } from '#domain/forms/fields.js';
@@ -12,12 +12,18 @@ import { FieldCard } from './FieldCard';
 import { typeOptions } from './fieldTypes';
 
 /** The fields of a form, of which the one with `openKey` is being edited. */
-export function FieldList({ form: { control, getValues }, openKey, onOpen, openRef }) {
+export function FieldList({ form: { control, getValues, setFocus }, openKey, onOpen, openRef }) {
   const { t } = useTranslation('forms');
   const { fields, insert, move, remove } = useFieldArray({ control, name: 'fields' });
   const { errors } = useFormState({ control, name: 'fields', exact: true });
   const [adding, setAdding] = useState(false);
   const full = fields.length >= FORM_LIMITS.fields;
+
+  // Not `autoFocus`: the sheet of types holds the focus until it has closed.
+  useEffect(() => {
+    const index = getValues('fields').findIndex(({ key, label }) => key === openKey && !label);
+    if (index >= 0) setFocus(`fields.${index}.label`);
+  }, [openKey, getValues, setFocus]);
 
   function add(field, index = fields.length) {
     insert(index, field, { shouldFocus: false });
