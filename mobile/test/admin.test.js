@@ -58,6 +58,15 @@ test('an admin deactivates a manager, takes over their items and reactivates the
   await screen.findByText('Active');
 });
 
+test('an admin makes a member a manager', async () => {
+  const mia = await org.addPerson('Mia Member');
+  await renderApp(org.admin, 'Member', { id: mia.id });
+  await press('Manager', 'radio');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect((await mia.get('/me/memberships')).items).toMatchObject([{ role: 'manager' }]);
+});
+
 test("the last admin's own demotion is refused with the reason, and leaving then asks first", async () => {
   await renderApp(org.admin, 'Member', { id: org.admin.id });
   await press('Manager', 'radio');
@@ -87,16 +96,23 @@ test('a group is not offered its own groups as a parent, and can be archived and
 });
 
 test("the organization's settings reach the More tab, and the operator makes another organization", async () => {
-  const olga = await org.addPerson('Olga Operator', { role: 'admin', isOperator: true });
+  const olga = await org.addPerson('Olga Operator', { role: 'admin', isOperator: true, language: 'en' });
   await renderApp(olga, 'OrganizationSettings');
   await press('By name', 'radio');
   await press(/^Time zone/);
   await fill('Search', 'warsaw');
   await press('Europe/Warsaw', 'radio');
+  await press(/^Default language/);
+  await fill('Search', 'polish');
+  await press(/Polish/, 'radio');
   await press('Save');
   await screen.findByText('Saved');
   await screen.findByText('Authors and managers see who has read an article.');
-  expect(await olga.get('/organization')).toMatchObject({ timeZone: 'Europe/Warsaw', readTracking: 'named' });
+  expect(await olga.get('/organization')).toMatchObject({
+    timeZone: 'Europe/Warsaw',
+    readTracking: 'named',
+    defaultLanguage: 'pl',
+  });
 
   const email = newAddress('First');
   await press('New organization');

@@ -70,6 +70,9 @@ test('a conversation says that a partner reads it, and closes when the partner l
   const groupIds = [(await org.addGroup('Cleaners', { kind: 'partner' })).id];
   const partner = await org.addPerson('Pat Partner', { role: 'partner', groupIds });
   await renderApp(await org.addPerson('Mia Member', { groupIds }), 'NewChat');
+  await screen.findByText('Ada Admin');
+  await fill('Search people', 'pat');
+  await waitFor(() => expect(screen.queryByText('Ada Admin')).toBeNull());
   await press(/Pat Partner/, 'checkbox');
   await press('Start chat');
   await screen.findByText('An external partner reads this chat.');

@@ -9,11 +9,13 @@ test('a reader opens a policy in the original, which marks it read, and confirms
   const policy = { title: 'Richtlinie', body, language: 'de', requiresAck: true };
   const { id } = await org.admin.post('/news', {
     ...policy,
+    attachments: [await org.admin.upload('rules.txt', 'Never guess.')],
     status: 'published',
     audience: { allOrg: true },
   });
   await renderApp(reader, 'Article', { id });
   await screen.findByText('Niemals');
+  await screen.findByText('rules.txt');
   await screen.findByText('Not available in your language. Original language: German');
   await screen.findByText(/fewer than five readers/);
   await waitFor(async () => expect((await org.admin.get(`/news/${id}/reach`)).read).toBe(1));

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync, selectionAsync } from 'expo-haptics';
 
 import { currentQuestion } from '@/utils/confirm';
 
@@ -36,7 +37,7 @@ test('a manager sends a task, follows it, and reopens it with a reason', async (
   });
 });
 
-test('a tick is saved as it is made, and a lost reply does not complete the task twice', async () => {
+test('a tick is felt and saved as it is made, and a lost reply does not complete the task twice', async () => {
   const { org, manager, mia, audience } = await addStore();
   const checklist = [{ id: 'wipe', text: 'Wipe it', required: true }];
   const { id } = await manager.post('/tasks', { title: 'Check the fridge', audience, checklist });
@@ -44,12 +45,16 @@ test('a tick is saved as it is made, and a lost reply does not complete the task
   await press(/Check the fridge/);
   await press('Mark done');
   await screen.findByText('Tick this item first.');
+  expect(notificationAsync).toHaveBeenLastCalledWith('error');
+  selectionAsync.mockClear();
   await press('Wipe it', 'checkbox');
+  expect(selectionAsync).toHaveBeenCalledTimes(1);
   await waitFor(async () => expect((await mia.get(`/tasks/${id}`)).assignment.checkedIds).toEqual(['wipe']));
 
   await org.disturb({ mode: 'loseReply', path: `/tasks/${id}/done`, times: 1 });
   await press('Mark done');
   await screen.findByText(/^Done .*\d/);
+  expect(notificationAsync).toHaveBeenLastCalledWith('success');
   const { history } = await mia.get(`/tasks/${id}/assignments/${mia.id}`);
   expect(history.map(({ kind }) => kind)).toEqual(['assigned', 'done']);
 });

@@ -63,6 +63,36 @@ test('an author edits a post, and a ballot with several answers can be changed',
   });
 });
 
+test('a poll takes two to ten options', async () => {
+  await renderApp(manager, 'PostComposer');
+  await press('Poll', 'tab');
+  await screen.findByLabelText('Option 2');
+  expect(screen.queryByRole('button', { name: /^Remove Option/ })).toBeNull();
+  for (let count = 2; count < 10; count += 1) await press('Add option');
+  expect(screen.getAllByLabelText(/^Option \d+$/)).toHaveLength(10);
+  expect(screen.queryByRole('button', { name: 'Add option' })).toBeNull();
+});
+
+test("a member deletes their own post, and a leaver's stays as a former member's", async () => {
+  await manager.post('/posts', { text: 'Goodbye all', audience: EVERYONE });
+  await org.admin.patch(`/members/${manager.id}`, { status: 'deactivated' });
+  const groupIds = [(await org.addGroup('Store 12')).id];
+  await org.admin.patch(`/members/${mia.id}`, { groupIds });
+  await mia.post('/posts', { text: 'Wrong place', audience: { groupIds } });
+  await renderApp(mia, 'Timeline');
+  await screen.findByText('Former member');
+  expect(screen.getAllByText(/^(Goodbye all|Wrong place)$/).map(({ props }) => props.children)).toEqual([
+    'Wrong place',
+    'Goodbye all',
+  ]);
+
+  await press('Actions for this post');
+  await press('Delete post');
+  await press('Delete');
+  await waitFor(() => expect(screen.queryByText('Wrong place')).toBeNull());
+  await waitFor(async () => expect((await mia.get('/posts')).items).toMatchObject([{ text: 'Goodbye all' }]));
+});
+
 test('a manager deletes a post that they cannot read', async () => {
   await org.admin.post('/posts', { text: 'Just for Mia', audience: { userIds: [mia.id] } });
   await renderApp(manager, 'Moderation');
