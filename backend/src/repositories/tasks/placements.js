@@ -51,7 +51,10 @@ const isTargeted = sql`(s.all_org
   or g.id in (select unnest((select path from groups where id = addressed)) from unnest(s.group_ids) addressed)
   or exists (select from unnest(g.path) above where ${isAddressed(sql`above`)}))`;
 
-/** What each person's groups say. Someone reached by no location stands for all of theirs. */
+/**
+ * What each person's groups say. Someone reached by no location stands for all of theirs. Sorted, since a hash with
+ * two arrays for each person spills to disk.
+ */
 const groupsOf = (orgId, who) => sql`
   select user_id, bool_or(addressed) as addressed, min(due_at) as due_at,
     coalesce(array_agg(id) filter (where targeted), array_agg(id) filter (where not targeted)) as location_ids
@@ -59,7 +62,7 @@ const groupsOf = (orgId, who) => sql`
     select gm.user_id, g.id, ${isAddressed(sql`g.id`)} as addressed, case when gm.direct then ${dueInGroup} end as due_at,
       case when g.kind = 'location' and not g.archived then ${isTargeted} end as targeted
     from ${rowsAmong(sql`(select * from group_members where org_id = ${orgId})`, who)} gm
-      join groups g on g.org_id = ${orgId} and g.id = gm.group_id offset 0) placement
+      join groups g on g.org_id = ${orgId} and g.id = gm.group_id order by gm.user_id offset 0) placement
   where addressed or due_at is not null or targeted is not null group by user_id`;
 
 /** The assignment that each of the step's recipients among `who` should have now. */
