@@ -53,7 +53,9 @@ function readCall(route, request, reply) {
 async function runRoute(runtime, route, request, reply) {
   const transact = (work, options) => asCaller(runtime, request.caller, route.access, work, options);
   if (route.transaction) {
-    const { readOnly, shared } = route;
+    const { readOnly } = route;
+    // A search can take long, and would hold up those that it shares a transaction with.
+    const shared = route.shared && !request.query.q;
     return transact((ctx) => route.run(ctx, readCall(route, request, reply)), { readOnly, shared });
   }
   const who = ({ orgId, actor, user }) => ({ orgId, actor, user });

@@ -1,7 +1,7 @@
 import { readCursor, toPage } from '#core/paging.js';
 import { updateUser } from '#repositories/accounts/users.js';
 import { loadActors } from '../shared/callers.js';
-import { callHooks } from '../shared/hooks.js';
+import { askHooks } from '../shared/hooks.js';
 
 export const presentUser = ({ id, email, displayName, avatarUrl, language, isOperator, createdAt }) => ({
   id,
@@ -33,7 +33,7 @@ export async function listMemberships(ctx, { cursor, limit }) {
   const actors = await loadActors(ctx, ctx.user.id, { after: readCursor(cursor, 'id'), limit: limit + 1 });
   const page = toPage(actors, limit, (actor) => [actor.orgId]);
   if (!page.items.length) return page;
-  const { news, tasks, chat } = Object.assign({}, ...(await callHooks(ctx, 'countUnread', page.items)));
+  const { news, tasks, chat } = Object.assign({}, ...(await askHooks(ctx, 'countUnread', page.items)));
   const items = page.items.map((actor, n) =>
     describeMembership(actor, { news: news[n], tasks: tasks[n], chat: chat[n] }),
   );

@@ -12,3 +12,9 @@ export async function callHooks(ctx, name, ...args) {
   }
   return results;
 }
+
+/** The same for hooks that only read, and keep to the context's scope: their statements travel together. */
+export const askHooks = (ctx, name, ...args) =>
+  Promise.all(
+    ctx.runtime.hooks.filter((feature) => feature[name]).map((feature) => feature[name](ctx, ...args)),
+  );
