@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { FORM_LIMITS } from '#domain/forms/fields.js';
-import { fill, openTab, press, see, test, useApp } from './support/index.js';
+import { fill, openTab, press, see, seeNo, test, useApp } from './support/index.js';
 
 const EVERYONE = { allOrg: true };
 
@@ -99,4 +99,46 @@ test('typing in a form of 100 fields draws only that field again', async () => {
   });
   await input.pressSequentially('Clean');
   assert.deepEqual(await redrawn.evaluate((list) => list()), ['Question 50']);
+});
+
+test('a list beneath an open page keeps its place, and neither mounts nor fetches more rows', async () => {
+  const { admin, mia } = await addMember();
+  for (let n = 1; n <= 70; n++) await admin.post('/posts', { text: `Post ${n}`, audience: EVERYONE });
+  const page = await open(mia);
+  const rows = page.getByText(/^Post \d+$/);
+  await see(page, 'Post 70');
+  await page.getByText('Post 70').hover();
+  await page.mouse.wheel(0, 600);
+  const row = page.getByRole('button', { name: 'Post 64' });
+  await row.hover();
+  const place = await row.boundingBox();
+  const nextPages = [];
+  page.on('request', (request) => /posts\?cursor/.test(request.url()) && nextPages.push(request.url()));
+
+  await row.click();
+  await see(page, 'No comments yet. Write the first.');
+  await page.getByRole('checkbox', { name: 'Like', exact: true }).click();
+  await see(page, '1 like');
+  assert.ok((await rows.count()) < 16, `${await rows.count()} rows are mounted`);
+
+  await press(page, 'Back');
+  await seeNo(page, 'No comments yet. Write the first.');
+  assert.deepEqual(await row.boundingBox(), place);
+  assert.deepEqual(nextPages, []);
+});
+
+test('at a desk, the list that makes way for a composer mounts no more rows', async () => {
+  const { admin } = await addMember();
+  for (let n = 1; n <= 50; n++)
+    await admin.post('/tasks', { title: `Task ${n}`, status: 'sent', audience: EVERYONE });
+  const page = await open(admin, { path: '/tasks', size: 'desk' });
+  await openTab(page, 'Sent');
+  await see(page, 'Task 50');
+
+  await press(page, 'New task');
+  await fill(page, 'Title', 'Recall');
+  await seeNo(page, 'Task 50');
+  await admin.post('/tasks', { title: 'Task 51', status: 'sent', audience: EVERYONE });
+  await page.getByText('Task 51').waitFor({ state: 'attached' });
+  assert.ok((await page.getByText(/^Task \d+$/).count()) < 20);
 });

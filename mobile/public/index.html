@@ -20,6 +20,12 @@
       #root {
         display: flex;
       }
+      /* The stack hides a covered page by taking its size away. A list there would find every row 0 high, and so
+         mount them all and fetch page after page. */
+      [role='main'] [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body class="bg-page">

@@ -21,6 +21,9 @@ const SHEET_OPTIONS = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+// It keeps its size, without which a list would mount all its rows.
+const SET_ASIDE = 'native:hidden web:invisible web:absolute web:inset-y-0';
+
 // A feed is read as it is, so at a desk it keeps the whole page.
 const useListBeside = (root) => useWide() && root !== 'Timeline';
 
@@ -37,7 +40,7 @@ function Panes({ state, descriptors, children }) {
       {isBeside && (
         <View
           style={{ width: layout.listPane }}
-          className={clsx('border-e border-line', (page.composer || page.wide) && 'hidden')}
+          className={clsx('border-e border-line', (page.composer || page.wide) && SET_ASIDE)}
         >
           <NavigationContext value={list.navigation}>
             <NavigationRouteContext value={list.route}>
