@@ -20,6 +20,10 @@ module.exports = {
       borderRadius: mapValues(radii, px),
       spacing: { touch: px(layout.touchTarget) },
       maxWidth: { content: px(layout.contentWidth) },
+      keyframes: {
+        shimmer: { from: { transform: 'translateX(-100%)' }, to: { transform: 'translateX(100%)' } },
+      },
+      animation: { shimmer: 'shimmer 1s ease-in-out infinite' },
     },
   },
 };

@@ -1,25 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import ShimmerPlaceholder from 'react-native-shimmer-placeholder';
-import { colors } from '@/theme/tokens';
+import { Shimmer } from '@/platform/Shimmer';
 import { Card } from '../Card';
 
-const COLORS = [colors.shimmer.to, colors.shimmer.from, colors.shimmer.to];
 const LINE_WIDTHS = [180, 260, 110];
-
-export function Shimmer({ width, height = 14, radius = 7 }) {
-  return (
-    <ShimmerPlaceholder
-      LinearGradient={LinearGradient}
-      shimmerColors={COLORS}
-      isInteraction={false}
-      width={width}
-      height={height}
-      style={{ borderRadius: radius, maxWidth: '100%' }}
-    />
-  );
-}
 
 const ShimmerCard = () => (
   <Card>
@@ -31,7 +15,7 @@ const ShimmerCard = () => (
 
 const ShimmerRow = () => (
   <Card flush className="flex-row items-center gap-3 p-3">
-    <Shimmer width={44} height={44} radius={22} />
+    <Shimmer width={44} height={44} />
     <View className="flex-1 gap-2">
       <Shimmer width={140} />
       <Shimmer width={220} height={10} />
