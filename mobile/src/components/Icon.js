@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useDirection } from '@/i18n/direction';
 import { icon as defaults } from '@/theme/tokens';
@@ -6,7 +7,13 @@ import { TONES } from '@/theme/tones';
 const MIRRORED = { transform: [{ scaleX: -1 }] };
 
 /** A Lucide icon. `directional` is for arrows and the like, which turn round in Arabic. */
-export function Icon({ icon: Glyph, tone = 'muted', size = defaults.size, directional, filled }) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  tone = 'muted',
+  size = defaults.size,
+  directional,
+  filled,
+}) {
   const mirrored = useDirection() === 'rtl' && directional;
   const { color } = TONES[tone];
   return (
@@ -14,4 +21,4 @@ export function Icon({ icon: Glyph, tone = 'muted', size = defaults.size, direct
       <Glyph color={color} fill={filled ? color : 'none'} size={size} strokeWidth={defaults.strokeWidth} />
     </View>
   );
-}
+});
