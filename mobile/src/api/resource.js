@@ -71,5 +71,6 @@ export function useOrgList({ orgId: chosenOrgId, keepPrevious, ...resource }) {
   const loadMore = useCallback(() => {
     if (hasNextPage) fetchNextPage({ cancelRefetch: false });
   }, [hasNextPage, fetchNextPage]);
-  return { ...list, items, loadMore };
+  // Spreading would read every field, and react-query draws a screen again when any that it has read changes.
+  return Object.setPrototypeOf({ items, loadMore }, list);
 }
