@@ -1,10 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import { View } from 'react-native';
+import { startTransition, useState } from 'react';
+import { Platform, View } from 'react-native';
 import { layout } from '@/theme/tokens';
 
 // The room at the end keeps the last row clear of a floating button.
 const PADDING = { paddingHorizontal: layout.gutter, paddingTop: 4, paddingBottom: 88 };
 const NOT_ANCHORED = { disabled: true };
+// FlashList's own defaults.
+const DRAW_DISTANCE = Platform.OS === 'web' ? 500 : 250;
+// Each batch is laid out before the next, so a screenful should take few of them.
+const BATCHES = { initialDrawBatchSize: 8 };
 
 const Gap = () => <View className="h-3" />;
 const SmallGap = () => <View className="h-2" />;
@@ -12,8 +17,13 @@ const keyOf = (item) => item.id ?? item.userId;
 
 /** A FlashList with the page's gutters. Rows are recycled, so they must not keep state of their own. */
 export function List({ dense, ...props }) {
+  // The rows in view are painted first, and those beyond the edge follow.
+  const [drawDistance, setDrawDistance] = useState(0);
   return (
     <FlashList
+      drawDistance={drawDistance}
+      onLoad={() => startTransition(() => setDrawDistance(DRAW_DISTANCE))}
+      overrideProps={BATCHES}
       keyExtractor={keyOf}
       ItemSeparatorComponent={dense ? SmallGap : Gap}
       contentContainerStyle={PADDING}

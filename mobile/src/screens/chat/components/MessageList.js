@@ -77,6 +77,8 @@ export function MessageList({ conversation, onChoose }) {
         <MessageRow {...row} inGroup={!conversation.direct} onChoose={onChoose} />
       )}
       ItemSeparatorComponent={undefined}
+      // Rows that were added above later would push the end out of view.
+      drawDistance={undefined}
       ListHeaderComponent={<Earlier query={query} />}
       contentContainerStyle={PADDING}
       maintainVisibleContentPosition={ANCHORING}
