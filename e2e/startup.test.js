@@ -58,6 +58,19 @@ test("a member's timeline shows with no more than the first load, and after a re
   await see(page, 'Good morning');
 });
 
+test('arriving on any other tab is within the first load', async () => {
+  const mia = await memberWithPost('Good morning');
+  const { items: memberships } = await mia.get('/me/memberships');
+  for (const tab of ['News', 'Tasks', 'Chat', 'More']) {
+    const page = await open(mia, { path: 'about:blank', memberships });
+    // No frames, so that nothing is fetched ahead.
+    await page.addInitScript(() => (window.requestAnimationFrame = () => 0));
+    await page.goto(`/${tab.toLowerCase()}`);
+    await page.getByRole('heading', { name: tab, exact: true }).waitFor();
+    await assertLightEnough(page);
+  }
+});
+
 test('a screen whose code an upgrade has taken away offers to try again, which loads the app anew', async () => {
   const page = await open(await memberWithPost('Good morning'));
   await openTab(page, 'More');

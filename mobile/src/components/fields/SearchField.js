@@ -3,13 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#domain/limits.js';
 import { IconButton } from '../IconButton';
-import { TextField } from './TextField';
+import { PlainTextField } from './PlainTextField';
 
 export function SearchField({ label, value, onChange, ...props }) {
   const { t } = useTranslation();
   const name = label ?? t('search');
   return (
-    <TextField
+    <PlainTextField
       hideLabel
       round
       icon={Search}

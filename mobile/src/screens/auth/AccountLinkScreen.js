@@ -1,15 +1,16 @@
 import { useSelector } from 'react-redux';
 
+import { lazyScreen } from '@/components/screen/lazyScreen';
 import { useBackButton } from '@/platform/backButton';
 
 import { InviteScreen } from './InviteScreen';
 import { MagicLinkScreen } from './MagicLinkScreen';
 import { OtherServerScreen } from './OtherServerScreen';
 import { ResetPasswordScreen } from './ResetPasswordScreen';
-import { SetupScreen } from './SetupScreen';
 
 const SCREENS = {
-  setup: SetupScreen,
+  // It is opened once on a server, and brings the list library.
+  setup: lazyScreen(() => import('./SetupScreen'), 'SetupScreen'),
   invite: InviteScreen,
   'magic-link': MagicLinkScreen,
   'reset-password': ResetPasswordScreen,
