@@ -6,14 +6,14 @@ import { layout } from '@/theme/tokens';
 // The room at the end keeps the last row clear of a floating button.
 const PADDING = { paddingHorizontal: layout.gutter, paddingTop: 4, paddingBottom: 88 };
 const NOT_ANCHORED = { disabled: true };
-// FlashList's own defaults.
-const DRAW_DISTANCE = Platform.OS === 'web' ? 500 : 250;
 // Each batch is laid out before the next, so a screenful should take few of them.
 const BATCHES = { initialDrawBatchSize: 8 };
 
 const Gap = () => <View className="h-3" />;
 const SmallGap = () => <View className="h-2" />;
 const keyOf = (item) => item.id ?? item.userId;
+// FlashList's own defaults, but for a browser's low rows, where 500 would mount twice as many as are in view.
+const drawDistanceFor = (dense) => (Platform.OS === 'web' && !dense ? 500 : 250);
 
 /** A FlashList with the page's gutters. Rows are recycled, so they must not keep state of their own. */
 export function List({ dense, ...props }) {
@@ -22,7 +22,7 @@ export function List({ dense, ...props }) {
   return (
     <FlashList
       drawDistance={drawDistance}
-      onLoad={() => startTransition(() => setDrawDistance(DRAW_DISTANCE))}
+      onLoad={() => startTransition(() => setDrawDistance(drawDistanceFor(dense)))}
       overrideProps={BATCHES}
       keyExtractor={keyOf}
       ItemSeparatorComponent={dense ? SmallGap : Gap}

@@ -1,15 +1,12 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTreeRows } from '@/hooks/useGroupTree';
 import { SearchField } from '../fields/SearchField';
 import { QueryList } from '../query/QueryList';
 import { TreeRow } from './TreeRow';
 
-/** The group tree under a search field. `renderGroup(group, description)` draws a row; `header` gives way to a search. */
-export function GroupList({ query, tree, renderGroup, header, empty }) {
+const Rows = memo(function Rows({ search, query, tree, renderGroup, header, empty }) {
   const { t } = useTranslation('audience');
-  const [typed, setTyped] = useState('');
-  const search = typed.trim();
   const { rows, flip } = useTreeRows(tree, search);
   const isNested = rows.some(({ canOpen }) => canOpen);
   // A match stands outside the tree, so it says where it lies.
@@ -17,20 +14,31 @@ export function GroupList({ query, tree, renderGroup, header, empty }) {
     [t(`common:groupKinds.${group.kind}`), search && tree.pathTo(group)].filter(Boolean).join(' · ');
 
   return (
+    <QueryList
+      dense
+      query={query}
+      items={rows}
+      header={search ? null : header}
+      empty={search ? { message: t('common:noMatches') } : (empty ?? { message: t('noGroups') })}
+      renderItem={({ item: row }) => (
+        <TreeRow row={row} isNested={isNested} onFlip={flip}>
+          {renderGroup(row.group, describe(row.group))}
+        </TreeRow>
+      )}
+    />
+  );
+});
+
+/** The group tree under a search field. `renderGroup(group, description)` draws a row; `header` gives way to a search. */
+export function GroupList(props) {
+  const { t } = useTranslation('audience');
+  const [typed, setTyped] = useState('');
+  // A letter shows at once, and its matches follow.
+  const search = useDeferredValue(typed.trim());
+  return (
     <>
       <SearchField label={t('searchGroups')} value={typed} onChange={setTyped} className="px-4 pb-2" />
-      <QueryList
-        dense
-        query={query}
-        items={rows}
-        header={search ? null : header}
-        empty={search ? { message: t('common:noMatches') } : (empty ?? { message: t('noGroups') })}
-        renderItem={({ item: row }) => (
-          <TreeRow row={row} isNested={isNested} onFlip={flip}>
-            {renderGroup(row.group, describe(row.group))}
-          </TreeRow>
-        )}
-      />
+      <Rows {...props} search={search} />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import Send from 'lucide-react-native/icons/send';
+import { useDeferredValue } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { taskChangesSchema } from '#domain/schemas/tasks.js';
@@ -60,6 +61,8 @@ function Composer({ task, coOwners, defaultValues, keptAs }) {
   const isSent = Boolean(task) && wasSent(task);
   const isPlanned = Boolean(task) && task.status !== 'draft';
   const others = useAlsoSend('task', task?.id, !isPlanned);
+  // The fields in view are painted first.
+  const drawsRest = useDeferredValue(true, false);
 
   async function onSuccess(saved) {
     if (saved.status === 'draft') others.keepFor(saved.id);
@@ -116,12 +119,16 @@ function Composer({ task, coOwners, defaultValues, keptAs }) {
       <AlsoSendFields others={others} />
       {!isSent && <CompletionField control={control} />}
       {timing !== 'repeat' && <DeadlineFields form={form} isSent={isSent} />}
-      {!isSent && <ChecklistField control={control} name="checklist" label={t('checklist')} />}
-      {!isSent && <FormPicker control={control} name="formId" />}
-      <AttachmentsField control={control} name="attachments" />
-      {!isSent && <ScheduleFields control={control} />}
-      <TranslationFields form={form} />
-      <FollowUpFields control={control} coOwners={coOwners} authorId={task?.authorId} />
+      {drawsRest && (
+        <>
+          {!isSent && <ChecklistField control={control} name="checklist" label={t('checklist')} />}
+          {!isSent && <FormPicker control={control} name="formId" />}
+          <AttachmentsField control={control} name="attachments" />
+          {!isSent && <ScheduleFields control={control} />}
+          <TranslationFields form={form} />
+          <FollowUpFields control={control} coOwners={coOwners} authorId={task?.authorId} />
+        </>
+      )}
     </ComposerScreen>
   );
 }

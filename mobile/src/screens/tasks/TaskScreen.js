@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTask } from '@/api/tasks';
@@ -26,7 +26,7 @@ import { hasWorkFooter, WorkFooter } from './components/WorkFooter';
 import { useTaskActions } from './hooks/useTaskActions';
 import { useTaskWork } from './hooks/useTaskWork';
 
-function Summary({ task, state }) {
+const Summary = memo(function Summary({ task, state }) {
   return (
     <Card>
       <StatePill state={state} className="self-start" />
@@ -44,7 +44,7 @@ function Summary({ task, state }) {
       <PersonRow person={task.author} size={32} detail={task.sentAt && formatRelative(task.sentAt)} />
     </Card>
   );
-}
+});
 
 function Task({ task, navigation }) {
   const { t } = useTranslation('tasks');
