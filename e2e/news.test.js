@@ -22,6 +22,7 @@ const publish = (author, article) =>
   author.post('/news', { status: 'published', audience: { allOrg: true }, ...article });
 const openNews = (person, options) => open(person, { path: '/news', ...options });
 const tap = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true }).first().click();
+const styleOf = (locator, name) => locator.evaluate((element, key) => getComputedStyle(element)[key], name);
 
 async function chooseAudience(page, name) {
   await page.getByRole('button', { name: /^Audience/ }).click();
@@ -69,6 +70,8 @@ test('acceptance check 2: an article for Store 12 reaches its member and nobody 
     .getByRole('button', { name: /^shelf/ })
     .locator('img')
     .waitFor();
+  // Not only a bold font file, which holds no Arabic letters.
+  assert.equal(await styleOf(member.getByText('Bring gloves').last(), 'fontWeight'), '700');
   await see(manager, '100% read');
   await see(await openNews(outsider), /^No news yet/);
 });
@@ -150,6 +153,8 @@ test('a policy is translated, read in three languages, followed up, and confirme
   await tap(lead, 'Reach');
 
   const reader = await openNews(amman[0]);
+  const byline = reader.getByText(/^.Ada Admin. · /);
+  assert.equal(await styleOf(byline, 'direction'), 'rtl', 'A name in Latin letters does not turn the line');
   await tap(reader, 'لا تخمّن');
   await press(reader, 'قرأت وفهمت');
   const [{ id, machineTranslated }] = (await izmir[0].get('/news')).items;

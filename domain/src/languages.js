@@ -48,6 +48,8 @@ export const interfaceLanguage = (...preferences) =>
 
 export const isRightToLeft = (tag) => RIGHT_TO_LEFT_SCRIPTS.includes(writtenForm(tag).split('-')[1]);
 
+export const hasRightToLeftLetter = (text) => RIGHT_TO_LEFT_LETTER.test(text);
+
 /** A name that is safe inside a sentence in `language`: it is isolated wherever two directions could meet. */
 export const nameWithin = (language, name) =>
-  isRightToLeft(language) || RIGHT_TO_LEFT_LETTER.test(name) ? `\u2068${name}\u2069` : name;
+  isRightToLeft(language) || hasRightToLeftLetter(name) ? `\u2068${name}\u2069` : name;

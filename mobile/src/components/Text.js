@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { Text as NativeText } from 'react-native';
-import { isRightToLeft } from '#domain/languages.js';
+import { hasRightToLeftLetter, isRightToLeft } from '#domain/languages.js';
 import { TONES } from '@/theme/tones';
 
 const VARIANTS = {
@@ -22,6 +22,10 @@ const WEIGHTS = {
 // Phones mirror "left" by themselves. A browser would align each text by its own first letter.
 const ALIGN_START = 'text-left web:rtl:text-right';
 
+// A browser takes a line's direction from its first letter, even if that is in an isolated name.
+const mayBeTurnedByName = (text) =>
+  typeof text === 'string' && text[0] === '\u2068' && hasRightToLeftLetter(text);
+
 /** `language` marks content that is not in the interface's language, and gives it its own direction. */
 export function Text({ variant = 'body', tone, weight, language, className = '', style, ...props }) {
   const look = VARIANTS[variant];
@@ -37,6 +41,7 @@ export function Text({ variant = 'body', tone, weight, language, className = '',
         WEIGHTS[weight ?? look.weight],
         TONES[tone ?? look.tone].text,
         !aligned && ALIGN_START,
+        !language && mayBeTurnedByName(props.children) && 'web:[direction:inherit]',
         className,
       )}
       {...props}

@@ -17,7 +17,7 @@ function Answer({ field, answer, language }) {
   const { t } = useTranslation('forms');
   return (
     <View className="gap-1 p-4">
-      <Text variant="secondary" language={language}>
+      <Text variant="secondary" language={language} className="self-start">
         {field.label}
       </Text>
       {answer?.url ? (

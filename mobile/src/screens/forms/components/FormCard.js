@@ -21,7 +21,7 @@ export function OpenFormCard({ form }) {
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('FormFill', { id: form.id })}>
-      <Text variant="strong" language={form.shownLanguage}>
+      <Text variant="strong" language={form.shownLanguage} className="self-start">
         {form.title}
       </Text>
       <IconText icon={ListChecks}>{describeOpenForm(t, form)}</IconText>

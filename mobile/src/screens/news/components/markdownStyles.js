@@ -1,8 +1,10 @@
 import { Platform } from 'react-native';
 import { colors, fonts, fontSizes, radii } from '@/theme/tokens';
 
+// As in Text: a browser draws a script that Inter lacks in another font, which must be told the weight.
+const bold = { fontFamily: fonts.bold, ...Platform.select({ web: { fontWeight: '700' } }) };
 const reading = { fontSize: fontSizes.body + 1, lineHeight: 27 };
-const heading = (fontSize) => ({ fontFamily: fonts.bold, fontSize, lineHeight: Math.round(fontSize * 1.35) });
+const heading = (fontSize) => ({ ...bold, fontSize, lineHeight: Math.round(fontSize * 1.35) });
 const code = {
   fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
   fontSize: fontSizes.body - 1,
@@ -24,7 +26,7 @@ export const MARKDOWN_STYLES = {
   heading1: heading(fontSizes.heading + 2),
   heading2: heading(fontSizes.heading),
   ...Object.fromEntries([3, 4, 5, 6].map((level) => [`heading${level}`, heading(reading.fontSize)])),
-  strong: { fontFamily: fonts.bold },
+  strong: bold,
   link: { color: colors.accent.DEFAULT, textDecorationLine: 'underline' },
   bullet_list: { gap: 6 },
   ordered_list: { gap: 6 },
@@ -36,7 +38,7 @@ export const MARKDOWN_STYLES = {
   hr: { height: 1, backgroundColor: colors.line },
   hardbreak: { height: 0 },
   table: { fontSize: fontSizes.body - 1 },
-  thead: { backgroundColor: colors.input, fontFamily: fonts.semibold },
+  thead: { backgroundColor: colors.input, ...bold },
   tr: { flexDirection: 'row', marginTop: -1, borderTopWidth: 1, borderColor: colors.line },
   th: cell,
   td: cell,
