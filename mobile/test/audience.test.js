@@ -70,6 +70,13 @@ test("a draft's people get their names back, and a chip removes one", async () =
   await screen.findByText('1 person');
 });
 
+test('a chosen group is not called unavailable while the groups cannot be loaded', async () => {
+  const { id } = await org.addGroup('Store 14');
+  await org.disturb({ mode: 'fail', path: '/groups' });
+  await renderPicker(org.admin, { groupIds: [id] });
+  await screen.findByText('Chosen group');
+});
+
 test('a member is offered their own groups, and no people', async () => {
   await renderPicker(mia);
   await press(/^Audience/);

@@ -15,7 +15,7 @@ export const GroupsField = formField(function GroupsField(props) {
   const { t } = useTranslation('audience');
   const [field, { value: groupIds, onChange, partnerOnly, inputRef }] = splitFieldProps(props);
   const choosable = useGroupTree(partnerOnly ? isPartnerGroup : undefined);
-  const { tree } = useGroupTree(anyGroup);
+  const known = useGroupTree(anyGroup);
   const toggle = (id) => onChange(toggled(groupIds, id));
 
   return (
@@ -24,7 +24,7 @@ export const GroupsField = formField(function GroupsField(props) {
       inputRef={inputRef}
       icon={Network}
       placeholder={t('chooseGroups')}
-      chips={groupChips(groupIds, tree, toggle)}
+      chips={groupChips(groupIds, known, toggle)}
     >
       <GroupOptions {...choosable} selectedIds={groupIds} onToggle={(group) => toggle(group.id)} />
     </ChipsField>

@@ -43,11 +43,7 @@ export function useAudienceChoice(value, onChange) {
     audience,
     isEmpty,
     groups,
-    chips: [
-      ...(allOrg ? [everyone] : []),
-      ...groupChips(groupIds, groups.tree, toggleGroup),
-      ...people.chips,
-    ],
+    chips: [...(allOrg ? [everyone] : []), ...groupChips(groupIds, groups, toggleGroup), ...people.chips],
     // The count of an earlier choice stays up only while the next is on its way.
     reach: isEmpty || (counting.isPlaceholderData && !counting.isFetching) ? undefined : counting.data,
     countError: isEmpty ? undefined : counting.error,
