@@ -2,12 +2,17 @@ import { ScrollView, View } from 'react-native';
 import { formatNumber } from '@/i18n/format';
 import { Chip } from './Chip';
 
-/** One choice among `options` of `{ value, label, count }`, in a row that scrolls. */
+/** One choice among `options` of `{ value, label, count }`. The row scrolls, but wraps at a desk, where a mouse could not scroll it. */
 export function FilterChips({ options, value, onChange, label }) {
   return (
     <View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <View role="tablist" aria-label={label} className="flex-row gap-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="wide:shrink"
+      >
+        <View role="tablist" aria-label={label} className="flex-row gap-x-2 wide:shrink wide:flex-wrap">
           {options.map((option) => (
             <Chip
               key={String(option.value)}

@@ -124,8 +124,9 @@ function Reach({ article, navigation }) {
 }
 
 export default function ArticleReachScreen({ route, navigation }) {
+  const { t } = useTranslation('news');
   return (
-    <QueryScreen query={useArticle(route.params.id)}>
+    <QueryScreen title={t('reach.title')} query={useArticle(route.params.id)}>
       {(article) => <Reach article={article} navigation={navigation} />}
     </QueryScreen>
   );

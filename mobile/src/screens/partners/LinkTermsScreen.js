@@ -26,5 +26,10 @@ function TermsForm({ link: { id, requiresApproval, endsAt } }) {
 }
 
 export default function LinkTermsScreen({ route }) {
-  return <QueryScreen query={useLink(route.params.id)}>{(link) => <TermsForm link={link} />}</QueryScreen>;
+  const { t } = useTranslation('partners');
+  return (
+    <QueryScreen title={t('terms.title')} query={useLink(route.params.id)}>
+      {(link) => <TermsForm link={link} />}
+    </QueryScreen>
+  );
 }

@@ -42,8 +42,9 @@ function Review({ partner, navigation }) {
 }
 
 export default function PartnerScreen({ route, navigation }) {
+  const { t } = useTranslation('partners');
   return (
-    <QueryScreen query={usePartnerReview(route.params.id)}>
+    <QueryScreen title={t('review.one')} query={usePartnerReview(route.params.id)}>
       {(partner) => <Review partner={partner} navigation={navigation} />}
     </QueryScreen>
   );

@@ -46,10 +46,11 @@ function Assignment({ task, assignment }) {
 }
 
 export default function AssignmentScreen({ route }) {
+  const { t } = useTranslation('tasks');
   const { id, userId } = route.params;
   const [task, assignment] = [useTask(id), useAssignment(id, userId)];
   return (
-    <QueryScreen query={assignment.data ? task : assignment}>
+    <QueryScreen title={t('history.title')} query={assignment.data ? task : assignment}>
       {() => <Assignment task={task.data} assignment={assignment.data} />}
     </QueryScreen>
   );

@@ -91,8 +91,9 @@ function Task({ task, navigation }) {
 }
 
 export default function TaskScreen({ route, navigation }) {
+  const { t } = useTranslation('tasks');
   return (
-    <QueryScreen query={useTask(route.params.id)}>
+    <QueryScreen title={t('task')} query={useTask(route.params.id)}>
       {(task) => <Task task={task} navigation={navigation} />}
     </QueryScreen>
   );
