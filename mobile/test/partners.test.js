@@ -23,7 +23,7 @@ async function answer(question, name) {
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
 }
 
-test('a host offers a group with approval, approves and bars a person, adds a contact and ends the link', async () => {
+test('a host offers a group with approval, approves and blocks a person, adds a contact and ends the link', async () => {
   await renderApp(host.admin, 'Links');
   await press(/^Offer a partner group/);
   await fill('Name of the new group', 'Night cleaning');
@@ -45,8 +45,8 @@ test('a host offers a group with approval, approves and bars a person, adds a co
   await waitFor(async () => expect(await worksForHost()).toBe(true));
 
   await press(/^With access/, 'tab');
-  await press(/^Bar .?Cleo/);
-  await answer(/^Bar .+\?$/, 'Bar');
+  await press(/^Block .?Cleo/);
+  await answer(/^Block .+\?$/, 'Block');
   await waitFor(async () => expect(await worksForHost()).toBe(false));
 
   const connie = await host.addPerson('Connie Contact');
