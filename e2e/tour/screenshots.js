@@ -56,11 +56,24 @@ async function emptyCast(stops) {
   return { people, stops: stops.filter(({ as, params }) => as in people && !params) };
 }
 
+/** Without data there may be no button to press, and without a network no page to load. */
+const canShow =
+  (state) =>
+  ({ press, path }) =>
+    state === 'full' || !(press || (path && state === 'offline'));
+
 async function picture(stops, { width, language = 'en', state = 'full', scale = 1 }, save) {
   const viewport = { width, height: Number(asked.height ?? (width < 900 ? 844 : 800)) };
-  const device = { viewport, language, deviceScaleFactor: scale };
+  const device = {
+    viewport,
+    language,
+    deviceScaleFactor: scale,
+    serviceWorkers: state === 'offline' ? 'allow' : 'block',
+  };
   await tour({
-    ...(state === 'empty' ? await emptyCast(stops) : { stops, people: demo.people }),
+    ...(state === 'empty'
+      ? await emptyCast(stops)
+      : { stops: stops.filter(canShow(state)), people: demo.people }),
     language,
     arrive: STATES[state],
     open: (person) => openDevice({ server, browser, onError: console.error }, person, device),

@@ -32,6 +32,8 @@ export const STATES = {
   loading: arriveWith(() => {}, 600),
   error: arriveWith(fail, 900),
   async offline(page, go) {
+    // It holds the code of the screens, which could otherwise only say that they are not on the device.
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
     await setOnline(page, false);
     await go();
     await delay(600);
