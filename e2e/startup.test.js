@@ -95,6 +95,17 @@ test('offline, everyday screens open unseen, and the others load on reconnection
   await page.getByLabel('Name', { exact: true }).waitFor();
 });
 
+test('the task composer is fetched ahead for those who may use it, and not for others', async () => {
+  const org = await server.addOrganization();
+  const hasComposer = async (person) => {
+    const page = await open(person);
+    await setOnline(page, false);
+    return page.evaluate(() => performance.getEntries().some(({ name }) => name.includes('TaskComposer')));
+  };
+  assert.equal(await hasComposer(org.admin), true);
+  assert.equal(await hasComposer(await org.addPerson('Mia Member')), false);
+});
+
 test('a screen that crashes says that work is safe, and starts again from the timeline', async () => {
   const page = await open(await memberWithPost('Good morning'));
   await page.route('**/api/v1/news*', (request) =>

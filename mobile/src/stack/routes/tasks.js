@@ -6,6 +6,7 @@ const routes = [
     name: 'TaskComposer',
     path: 'tasks/new',
     composer: true,
+    offline: true,
     allow: isManager,
     load: () => import('@/screens/tasks/TaskComposerScreen'),
   },
