@@ -12,7 +12,11 @@ export function FilterChips({ options, value, onChange, label }) {
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="wide:shrink"
       >
-        <View role="tablist" aria-label={label} className="flex-row gap-x-2 wide:shrink wide:flex-wrap">
+        <View
+          role="tablist"
+          aria-label={label}
+          className="flex-row gap-x-2 wide:shrink wide:flex-wrap wide:gap-x-1"
+        >
           {options.map((option) => (
             <Chip
               key={String(option.value)}
