@@ -1,3 +1,4 @@
+import { hashKey } from '@tanstack/react-query';
 import Languages from 'lucide-react-native/icons/languages';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -16,6 +17,8 @@ import { needsDraft, textsOf, withDrafts } from './taskTranslations';
 import { TranslationEditor } from './TranslationEditor';
 
 const WATCHED = ['language', 'audience', 'title', 'description', 'checklist'];
+
+const sourceOf = (original) => JSON.stringify(textsOf(original));
 
 function Translations({ form, original, translations, errors, tags, missing, onChange }) {
   const { t } = useTranslation('translations');
@@ -86,8 +89,13 @@ export function TranslationFields({ form }) {
   const missing = useMissingLanguages(audience, [language, ...tags]);
 
   // The original as it stood when a translation was last touched.
-  const source = JSON.stringify(textsOf(original));
-  const [translated, setTranslated] = useState({ source, into: field.value });
+  const source = sourceOf(original);
+  const [translated, setTranslated] = useState(() => {
+    // These fields are drawn late, so the original may have been changed before they appear.
+    const saved = form.formState.defaultValues;
+    const isUntouched = hashKey(saved.translations) === hashKey(field.value);
+    return { source: isUntouched ? sourceOf(saved) : source, into: field.value };
+  });
   if (translated.into !== field.value) setTranslated({ source, into: field.value });
 
   const summary = missing.length
