@@ -173,6 +173,21 @@ describe('signing in', () => {
     assert.equal((await server.actAs(session).get('/me')).id, mia.id);
   });
 
+  it('also ends the sign-ins whose old password was being checked during the reset', async () => {
+    const mia = await org.addPerson('Mia');
+    await stranger.post('/auth/forgot-password', { email: mia.email });
+    const { token } = await server.nextMail(mia.email);
+    async function signInUntilRefused(latest) {
+      const session = await signIn(mia.email).catch((error) => assert.equal(error.status, 401));
+      return session ? signInUntilRefused(session) : latest;
+    }
+    const [, ...sessions] = await Promise.all([
+      stranger.post('/auth/reset-password', { token, password: 'a-new-password' }),
+      ...Array.from({ length: 8 }, () => signInUntilRefused(mia.session)),
+    ]);
+    for (const session of sessions) await assert.rejects(refresh(session), { code: 'SESSION_ENDED' });
+  });
+
   it('changes a password only for someone who knows it, keeping their own sign-in', async () => {
     const mia = await org.addPerson('Mia');
     const elsewhere = await signIn(mia.email);

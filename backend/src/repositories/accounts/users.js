@@ -3,6 +3,10 @@ import { foldText } from '#domain/text.js';
 export const findUser = (db, id) =>
   db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
 
+/** Keeps the account as it is until the transaction ends. */
+export const holdUser = (db, id) =>
+  db.selectFrom('users').selectAll().where('id', '=', id).forShare().executeTakeFirst();
+
 export const findUserByEmail = (db, email) =>
   db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
 

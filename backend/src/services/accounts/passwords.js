@@ -40,9 +40,11 @@ export async function signInByLink(ctx, token, device) {
 
 /** A new password ends every other way in. */
 async function replacePassword(ctx, userId, passwordHash) {
-  await endSessionsOf(ctx, userId, { except: ctx.sessionId });
   await deleteLinkTokensOf(ctx.db, userId);
-  return updateUser(ctx.db, userId, { passwordHash });
+  const user = await updateUser(ctx.db, userId, { passwordHash });
+  // Last, since the two above wait for sign-ins that are being made.
+  await endSessionsOf(ctx, userId, { except: ctx.sessionId });
+  return user;
 }
 
 export async function resetPassword({ transact }, { token, password }, device) {

@@ -3,7 +3,7 @@ import { newId } from '#core/ids.js';
 import { hashSecret, newSecret } from '#core/secrets.js';
 import { deleteLapsedLinkTokens } from '#repositories/accounts/linkTokens.js';
 import * as sessions from '#repositories/accounts/sessions.js';
-import { findUser } from '#repositories/accounts/users.js';
+import { findUser, holdUser } from '#repositories/accounts/users.js';
 import { deleteLapsedAttempts } from '#repositories/shared/attempts.js';
 import { loadActors } from '../shared/callers.js';
 import { refreshSockets } from '../shared/notify.js';
@@ -24,8 +24,11 @@ async function issueTokens(ctx, user, sessionId, generation) {
   return { accessToken, refreshToken, user: presentUser(user) };
 }
 
-export async function startSession(ctx, user, { userAgent }) {
-  if (user.deletionRequestedAt) throw new Refusal('WRONG_CREDENTIALS');
+/** `proven` is the account as it was when its password was checked. A reset or a deletion since then counts. */
+export async function startSession(ctx, proven, { userAgent }) {
+  const user = await holdUser(ctx.db, proven.id);
+  if (user?.passwordHash !== proven.passwordHash || user.deletionRequestedAt)
+    throw new Refusal('WRONG_CREDENTIALS');
   const id = newId();
   await sessions.insertSession(ctx.db, {
     id,

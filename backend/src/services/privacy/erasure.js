@@ -34,9 +34,9 @@ export async function requestDeletion(caller, { password }, device) {
     for (const membership of await people.listAllMemberships(db, user.id)) {
       await switchScope(ctx, membership.orgId, (inside) => leave(inside, user.id, membership));
     }
+    await deleteLinkTokensOf(db, user.id);
     await people.markForErasure(db, user.id, ctx.now);
     await endSessionsOf(ctx, user.id);
-    await deleteLinkTokensOf(db, user.id);
     await ctx.enqueue('erase-accounts', {});
   });
 }
