@@ -113,6 +113,23 @@ describe('invites', () => {
     assert.equal(await loggedName(), null);
   });
 
+  it('do not stay open for someone who joins while they are invited again', async () => {
+    const email = newAddress();
+    const { token } = await inviteTo(org, email);
+    async function inviteUntilJoined() {
+      while ((await org.admin.raw('POST', '/invites', { email, role: 'partner' })).status !== 409);
+    }
+    await Promise.all([
+      stranger.post('/invites/accept', { token, displayName: 'Nia New', password: PASSWORD }),
+      ...Array.from({ length: 4 }, inviteUntilJoined),
+    ]);
+    const { items } = await org.admin.get(`/members?q=${email}`);
+    assert.deepEqual(
+      items.map(({ status }) => status),
+      ['active'],
+    );
+  });
+
   it('can be sent again, be revoked, and expire', async () => {
     const email = newAddress();
     const { invitee } = await inviteTo(org, email);

@@ -163,3 +163,27 @@ it('takes its own template, also as an upload', async () => {
   );
   assert.deepEqual([summary.invite, summary.problems], [1, 0]);
 });
+
+it('lets people accept their invites while imports are changing them', async () => {
+  const shop = await server.addOrganization();
+  const emails = Array.from({ length: 12 }, () => newAddress());
+  const sendInto = (group) =>
+    send(shop, csv([['email', 'groups'], ...emails.map((email) => [email, group])]));
+  await sendInto('Store');
+  let accepting = true;
+  async function keepImporting(name) {
+    for (let round = 0; accepting; round++) await sendInto(`${name} ${round}`);
+  }
+  async function acceptAll() {
+    for (const email of emails) {
+      const { token } = await server.nextMail(email);
+      await server.stranger.post('/invites/accept', { token, displayName: 'Nia', password: PASSWORD });
+    }
+  }
+  await Promise.all([
+    keepImporting('North'),
+    keepImporting('South'),
+    acceptAll().finally(() => (accepting = false)),
+  ]);
+  assert.deepEqual((await shop.admin.get('/members?status=invited')).items, []);
+});

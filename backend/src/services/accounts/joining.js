@@ -7,7 +7,7 @@ import { validate } from '#core/validate.js';
 import { findUserByEmail, insertUser } from '#repositories/accounts/users.js';
 import { deleteInvite, findInviteWithOrganization } from '#repositories/members/invites.js';
 import { announceMemberChange } from '../members/members.js';
-import { admit } from '../members/roster.js';
+import { admit, lockRoster } from '../members/roster.js';
 import { audit } from '../shared/audit.js';
 import { switchScope } from '../shared/context.js';
 import { readLink, spendLink } from './links.js';
@@ -61,6 +61,8 @@ export async function acceptInvite(caller, input, device) {
     ? existingAccount(caller, invite, input, device)
     : newAccount(invite, input));
   return caller.transact(async (ctx) => {
+    // The roster before the invite, which is the order in which an import takes them.
+    await lockRoster({ ...ctx, orgId: invite.orgId });
     await spendLink(ctx, 'invite', input.token);
     const user = await obtainUser(ctx);
     await switchScope({ ...ctx, user }, invite.orgId, async (inside) => {

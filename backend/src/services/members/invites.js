@@ -6,7 +6,7 @@ import { countAttempt } from '../shared/attempts.js';
 import { audit } from '../shared/audit.js';
 import { createOnce } from '../shared/createOnce.js';
 import { announceMemberChange, presentMember } from './members.js';
-import { checkAccessEnd, checkGroupsFor } from './roster.js';
+import { checkAccessEnd, checkGroupsFor, holdRoster } from './roster.js';
 
 const MAILS_PER_INVITE = 10;
 
@@ -24,6 +24,8 @@ export async function issueInvite(ctx, offer) {
 }
 
 export async function invite(ctx, { clientId, ...offer }) {
+  // An invite made just as its person joins would stay open, and later undo an admin's changes to them.
+  await holdRoster(ctx);
   if (await findMemberByEmail(ctx, offer.email)) throw new Refusal('ALREADY_MEMBER');
   await checkGroupsFor(ctx, offer.role, offer.groupIds);
   checkAccessEnd(ctx, offer);
