@@ -47,6 +47,13 @@ describe('set-up', () => {
     assert.equal((await stranger.post('/invites/preview', { token })).role, 'admin');
     await assert.rejects(server.actAs(operatorSession, id).get('/members'), { code: 'NO_ACTIVE_MEMBERSHIP' });
   });
+
+  it('adds one organization when the request is repeated', async () => {
+    const body = { name: 'Third', adminEmail: newAddress(), clientId: 'third' };
+    const add = () => server.actAs(operatorSession).post('/organizations', body);
+    const [first, twin] = await Promise.all([add(), add()]);
+    assert.deepEqual([twin, await add()], [first, first]);
+  });
 });
 
 describe('invites', () => {

@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits.js';
 import { SECTORS } from '../roles.js';
 import { yup } from '../validation.js';
-import { choice, email, languageTag, text, timeZone, verbatim } from './common.js';
+import { choice, clientId, email, languageTag, text, timeZone, verbatim } from './common.js';
 
 export const PASSWORD_LENGTH = { min: 10, max: 256 };
 export const READ_TRACKING_MODES = ['aggregate', 'named'];
@@ -47,7 +47,10 @@ export const profileSchema = yup.object({
   language: languageTag().nullable(),
 });
 
-export const newOrganizationSchema = organization.shape({ adminEmail: email().required() });
+export const newOrganizationSchema = organization.shape({
+  adminEmail: email().required(),
+  clientId: clientId(),
+});
 
 export const organizationChangesSchema = yup.object({
   name: name().notBlank(),

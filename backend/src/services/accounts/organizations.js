@@ -5,9 +5,10 @@ import * as organizations from '#repositories/accounts/organizations.js';
 import { isSetUp } from '#repositories/accounts/users.js';
 import { lockExclusively } from '#repositories/shared/locks.js';
 import { issueInvite } from '../members/invites.js';
-import { admit } from '../members/roster.js';
+import { admit, lockRoster } from '../members/roster.js';
 import { audit } from '../shared/audit.js';
 import { acrossOrganizations, switchScope } from '../shared/context.js';
+import { createOnce } from '../shared/createOnce.js';
 import { callHooks } from '../shared/hooks.js';
 import { announceChange } from '../shared/notify.js';
 import { createUser } from './joining.js';
@@ -49,10 +50,13 @@ export async function setUp({ transact }, { token, email, password, displayName,
 }
 
 /** The operator gets no membership by this: the first admin is invited. */
-export const createOrganization = (ctx, { adminEmail, ...settings }) =>
-  foundOrganization(ctx, settings, (inside) =>
-    issueInvite(inside, { email: adminEmail, role: 'admin', groupIds: [] }),
+export async function createOrganization(ctx, { adminEmail, clientId, ...settings }) {
+  const inviteAdmin = (inside) => issueInvite(inside, { email: adminEmail, role: 'admin', groupIds: [] });
+  const orgId = await createOnce(ctx, 'organization', clientId, (id) =>
+    foundOrganization(ctx, { id, ...settings }, inviteAdmin),
   );
+  return organizations.findOrganization(ctx.db, orgId);
+}
 
 export const getOrganization = (ctx) => organizations.findOrganization(ctx.db, ctx.orgId);
 

@@ -1,3 +1,4 @@
+import { NIL as NO_ORGANIZATION } from 'uuid';
 import { newId } from '#core/ids.js';
 import { claimRequest } from '#repositories/shared/clientRequests.js';
 
@@ -6,7 +7,8 @@ import { claimRequest } from '#repositories/shared/clientRequests.js';
  * Returns the record's id either way. Load the record through its policy, as a repeat may have lost access.
  */
 export async function createOnce(ctx, scope, clientId, create, recordId = newId()) {
-  const request = { orgId: ctx.orgId, userId: ctx.actor.userId, scope, clientId, recordId };
+  const sender = ctx.actor ?? { orgId: NO_ORGANIZATION, userId: ctx.user.id };
+  const request = { orgId: sender.orgId, userId: sender.userId, scope, clientId, recordId };
   const standing = clientId ? await claimRequest(ctx.db, request) : recordId;
   if (standing === recordId) await create(recordId);
   return standing;
