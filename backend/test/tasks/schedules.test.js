@@ -67,6 +67,35 @@ test('saving a task unchanged moves no deadline, also in the hour that a clock c
   }
 });
 
+test('a time is taken with any offset and any number of decimals', async () => {
+  const { lead, hamburg, join, send } = await addChain(server);
+  const mia = await join('Mia', [hamburg]);
+  for (const [sent, stored] of [
+    ['9999-12-31T23:59:59.9999999Z', '9999-12-31T23:59:59.999Z'],
+    ['2037-01-10T09:00-16:00', '2037-01-11T01:00:00.000Z'],
+  ]) {
+    assert.equal((await assignmentOf(mia, await send([hamburg], { dueAt: sent }))).dueAt, stored);
+  }
+  const sendAt = '2020-01-01T09:00:00.123999+00:00';
+  const task = await send([hamburg], { sendAt });
+  assert.equal((await lead.patch(`/tasks/${task.id}`, { sendAt })).sendAt, '2020-01-01T09:00:00.123Z');
+});
+
+test("tasks that are sent while the organization's zone changes are due in the new one", async () => {
+  const { org, hamburg, join, send } = await addChain(server);
+  const mia = await join('Mia', [hamburg]);
+  const sendThree = async () => {
+    for (let sent = 0; sent < 3; sent++) await send([hamburg], { dueLocal: '2037-01-10T09:00' });
+  };
+  await Promise.all([
+    ...Array.from({ length: 5 }, sendThree),
+    send([hamburg], { dueLocal: '2037-01-10T09:00' }).then(() =>
+      org.admin.patch('/organization', { timeZone: 'Asia/Tokyo' }),
+    ),
+  ]);
+  assert.deepEqual([...new Set(await deadlinesOf(mia))], ['2037-01-10T00:00:00.000Z']);
+});
+
 test('a scheduled task waits for its time, and for a steward', async () => {
   server.setClock('2037-01-05T10:00Z');
   const { org, lead, hamburg, join, send } = await addChain(server);

@@ -80,8 +80,11 @@ function isInstant(value) {
   return Boolean(day) && isCalendarDay(day) && new Date(value).getUTCFullYear() <= 9999;
 }
 
-/** An ISO 8601 time with its offset. */
-export const instant = () => string().test('instant', problem('validation:instant'), holds(isInstant));
+/** An ISO 8601 time with its offset, cast to UTC and milliseconds: PostgreSQL rounds and refuses other spellings. */
+export const instant = () =>
+  string()
+    .transform(whenText((time) => (isInstant(time) ? new Date(time).toJSON() : time)))
+    .test('instant', problem('validation:instant'), holds(isInstant));
 
 export const clientId = () => text(LIMITS.clientId).min(1);
 

@@ -61,13 +61,16 @@ export async function createOrganization(ctx, { adminEmail, clientId, ...setting
 export const getOrganization = (ctx) => organizations.findOrganization(ctx.db, ctx.orgId);
 
 export async function changeOrganization(ctx, changes) {
+  // Deadlines follow the zone as they follow the roster, so a task that is being sent must not miss the change.
+  await lockRoster(ctx);
+  const before = await getOrganization(ctx);
   const organization = await organizations.updateOrganization(ctx.db, ctx.orgId, changes);
   const { name, ...settings } = changes;
   await audit(ctx, 'organization.changed', ctx.orgId, {
     ...settings,
-    renamed: organization.name !== ctx.actor.organization.name,
+    renamed: organization.name !== before.name,
   });
-  await callHooks(ctx, 'organizationChanged', organization, ctx.actor.organization);
+  await callHooks(ctx, 'organizationChanged', organization, before);
   announceChange(ctx, { kind: 'organization', id: ctx.orgId }, [ctx.orgId]);
   return organization;
 }
