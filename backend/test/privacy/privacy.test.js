@@ -115,6 +115,36 @@ it("exports a person's own data and files from every organization, and nobody el
     assert.ok(!everything.includes(foreign), foreign);
 });
 
+it('keeps from a former member what others have since written into their items', async () => {
+  const org = await server.addOrganization();
+  const max = await org.addPerson('Max', { role: 'admin' });
+  const audience = { allOrg: true };
+  const fields = [{ type: 'yesNo', label: 'Locked?' }];
+  const fileUrl = (await max.upload('plan.txt', 'Plan')).url;
+  const create = async (path, body) => `${path}/${(await max.post(path, { audience, ...body })).id}`;
+  const paths = [
+    await create('/news', { title: 'Own article', status: 'published' }),
+    await create('/tasks', { title: 'Own task', audience: { userIds: [org.admin.id] } }),
+    await create('/forms', { title: 'Own form', fields, status: 'published' }),
+    await create('/documents', { title: 'Own document', fileUrl }),
+  ];
+  const exported = async () => Object.values(await unzip(await max.post('/me/export'))).join();
+
+  await org.admin.patch(`/members/${max.id}`, { status: 'deactivated' });
+  const untouched = await exported();
+  for (const kind of ['article', 'task', 'form']) assert.ok(untouched.includes(`Own ${kind}`), kind);
+
+  await org.admin.post(`/members/${max.id}/takeover`);
+  for (const path of paths) await org.admin.patch(path, { title: 'Door code 4711' });
+  const later = await exported();
+  assert.equal(later.match(/Door code/g), null);
+  assert.match(later, /Own article/);
+  for (const path of paths) assert.ok(later.includes(path.split('/').at(-1)), path);
+
+  await org.admin.patch(`/members/${max.id}`, { status: 'active' });
+  assert.match(await exported(), /Door code/);
+});
+
 it('lets a person correct their name, for every organization at once', async () => {
   const [shop, clinic] = [await server.addOrganization(), await server.addOrganization()];
   const mia = await shop.addPerson('Mia Mayer');

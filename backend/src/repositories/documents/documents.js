@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { foldText } from '#domain/text.js';
 import { readableBy } from '../items/access.js';
+import { exportedWithAuthor } from '../items/authored.js';
 import { itemColumns } from '../items/items.js';
 import { firstAmong } from '../shared/pages.js';
 import { andIf, anyOf, firstOf, holdsWords, json, rowsOf } from '../shared/sql.js';
@@ -68,12 +69,9 @@ export const insertDocument = ({ db, orgId, now }, id, document) =>
 export const updateDocument = ({ db, now }, id, changes) =>
   db.updateTable('documents').set(columnsOf(changes, now)).where('id', '=', id).execute();
 
-export const listDocumentsBy = ({ db, orgId }, userId) =>
-  db
-    .selectFrom('items as i')
-    .innerJoin('documents as d', 'd.id', 'i.id')
-    .select(['i.id', 'd.folder', 'd.title', 'd.file', 'i.createdAt'])
-    .where('i.orgId', '=', orgId)
-    .where('i.authorId', '=', userId)
-    .orderBy('i.createdAt')
-    .execute();
+export const listDocumentsBy = (ctx, userId) =>
+  rowsOf(
+    ctx.db,
+    sql`select i.id, d.folder, d.title, d.file, i.created_at from items i join documents d using (id)
+        where ${exportedWithAuthor(ctx, userId)} order by i.created_at`,
+  );

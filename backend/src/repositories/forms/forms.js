@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { addressedTo, feedOf, ownedBy } from '../items/access.js';
+import { exportedWithAuthor } from '../items/authored.js';
 import { itemColumns } from '../items/items.js';
 import { firstOf, json, rowsOf } from '../shared/sql.js';
 
@@ -56,10 +57,10 @@ export const saveForm = ({ db, orgId, now }, form) =>
         excluded.description, excluded.language, excluded.translations, excluded.fields, excluded.frozen,
         excluded.published)`.execute(db);
 
-export const listFormsBy = ({ db, orgId }, authorId) =>
+export const listFormsBy = (ctx, authorId) =>
   rowsOf(
-    db,
+    ctx.db,
     sql`select f.id, f.status, ${headingColumns}, v.fields, i.created_at
         from items i join (${withCurrentVersion}) on f.id = i.id
-        where i.org_id = ${orgId} and i.author_id = ${authorId} order by i.created_at`,
+        where ${exportedWithAuthor(ctx, authorId)} order by i.created_at`,
   );

@@ -1,20 +1,21 @@
 import { sql } from 'kysely';
+import { exportedWithAuthor } from '../items/authored.js';
 import { rowsOf } from '../shared/sql.js';
 
 const NOBODY = '00000000-0000-0000-0000-000000000000';
 
-export const listTextsAuthoredBy = ({ db, orgId }, userId) =>
+export const listTextsAuthoredBy = (ctx, userId) =>
   rowsOf(
-    db,
+    ctx.db,
     sql`select n.id as article_id, n.status, i.created_at, i.published_at, t.language, t.title, t.body
         from items i join articles n using (id) join article_texts t on t.article_id = n.id
-        where i.org_id = ${orgId} and i.author_id = ${userId} order by n.id, t.language`,
+        where ${exportedWithAuthor(ctx, userId)} order by n.id, t.language`,
   );
 
 export const listRevisionsBy = ({ db, orgId }, userId) =>
   rowsOf(
     db,
-    sql`select article_id, revision, material, created_at from article_revisions
+    sql`select article_id, revision, language, title, body, material, created_at from article_revisions
         where org_id = ${orgId} and editor_id = ${userId} order by created_at`,
   );
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { readableBy } from '../items/access.js';
+import { exportedWithAuthor } from '../items/authored.js';
 import { hasActiveSteward, itemColumns } from '../items/items.js';
 import { andIf, anyOf, firstOf, json, rowsOf } from '../shared/sql.js';
 
@@ -66,10 +67,10 @@ export const listDueWork = ({ db, now }) =>
         where t.next_reminder_at <= ${now} and ${hasActiveSteward(now)}`,
   );
 
-export const listTasksBy = ({ db, orgId }, userId) =>
+export const listTasksBy = (ctx, userId) =>
   rowsOf(
-    db,
+    ctx.db,
     sql`select t.id, t.status, t.language, t.title, t.description, t.checklist, t.translations, t.attachments,
           t.due_at, t.due_local, i.created_at
-        from items i join tasks t on t.id = i.id where i.org_id = ${orgId} and i.author_id = ${userId} order by t.id`,
+        from items i join tasks t on t.id = i.id where ${exportedWithAuthor(ctx, userId)} order by t.id`,
   );
