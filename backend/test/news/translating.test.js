@@ -135,3 +135,11 @@ test('a bad XLIFF file is refused with its cause and changes nothing', async () 
   for (const [file, reason] of cases) await assert.rejects(importFile(path, file), { status: 400, reason });
   assert.deepEqual((await editor.get(path)).translations, {});
 });
+
+test('an original stays as a translation when another language takes its place', async () => {
+  const path = await publish();
+  const translations = { en: { title: 'Safety', body: BODY } };
+  await editor.patch(path, { language: 'de', title: 'Sicherheit', body: 'Text', translations });
+  assert.equal((await editor.get(path)).title, 'Safety');
+  assert.equal((await readers.de.get(path)).title, 'Sicherheit');
+});

@@ -7,9 +7,9 @@ import { insertArticle, insertRevision, listRevisions, updateArticle } from '#re
 import { listTexts } from '#repositories/news/texts.js';
 import { createItem, removeItem, updateItem } from '../items/items.js';
 import { createOnce } from '../shared/createOnce.js';
-import { originalOf } from './present.js';
+import { isOriginal, originalOf } from './present.js';
 import { checkStatus, followSave } from './publishing.js';
-import { getArticle } from './reading.js';
+import { getArticle, presentInFull } from './reading.js';
 import { changeTexts, checkTranslationVersion, holdArticleFiles, sameWording } from './texts.js';
 
 const BLANK = {
@@ -150,7 +150,9 @@ export async function changeArticle(
   const texts = await listTexts(ctx, id);
   const before = withOriginal(article, texts);
   const changes = differences(before, fields);
-  const translations = translationChanges(sentTranslations, texts);
+  // An original that gives way to another language is removed, so the same words as a translation are new.
+  const staying = changes.language ? texts.filter((text) => !isOriginal(article, text)) : texts;
+  const translations = translationChanges(sentTranslations, staying);
   const overtaken = version !== undefined && version !== article.version;
   const changed = Object.keys(changes).length > 0 || translations.length > 0;
   // A save that is repeated after its reply was lost is overtaken only by itself, and changes nothing.
