@@ -270,3 +270,9 @@ test("a person's responses are exported, and erasure takes their signatures", as
   assert.deepEqual((await owner.get(`/responses/${id}`)).answers, { photo });
   assert.deepEqual([await statusOf(owner, photo.url), await statusOf(leaver, signed.url)], [200, 404]);
 });
+
+test('a co-owner can step down from a form that they then cannot read', async () => {
+  const path = `/forms/${(await owner.post('/forms', { title: 'Draft', coOwnerIds: [storeManager.id] })).id}`;
+  assert.equal((await storeManager.patch(path, { coOwnerIds: [] })).canManage, false);
+  assert.equal(await statusOf(storeManager, path), 404);
+});

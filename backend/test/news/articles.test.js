@@ -254,3 +254,10 @@ test('an unread article is counted however many came after it, and the badge sto
   await run(`delete from article_reads where user_id = '${member.id}'`);
   assert.equal(await badge(member), 100);
 });
+
+test('a co-owner can step down from an article that they then cannot read', async () => {
+  const { org, manager } = await newsroom();
+  const path = `/news/${(await manager.post('/news', { title: 'Draft', coOwnerIds: [org.admin.id] })).id}`;
+  assert.equal((await org.admin.patch(path, { coOwnerIds: [] })).canManage, false);
+  await assert.rejects(org.admin.get(path), { status: 404 });
+});

@@ -28,12 +28,14 @@ const locking = (lock) =>
 export const findItem = (ctx, kind, id, { lock } = {}) =>
   firstOf(ctx.db, sql`${item(ctx, kind, id, sql``)} ${locking(lock)}`);
 
+const itemForActor = (ctx, kind, id) =>
+  item(ctx, kind, id, sql`, ${addressedTo(ctx.actor, 'i.id')} as in_audience`);
+
 export const findReadableItem = (ctx, kind, id, { lock } = {}) =>
-  firstOf(
-    ctx.db,
-    sql`${item(ctx, kind, id, sql`, ${addressedTo(ctx.actor, 'i.id')} as in_audience`)}
-        and ${readableBy(ctx.actor, 'i.id')} ${locking(lock)}`,
-  );
+  firstOf(ctx.db, sql`${itemForActor(ctx, kind, id)} and ${readableBy(ctx.actor, 'i.id')} ${locking(lock)}`);
+
+/** For the reply to a change that the actor was allowed to make, and that may have ended their access. */
+export const findItemAsSaved = (ctx, kind, id) => firstOf(ctx.db, itemForActor(ctx, kind, id));
 
 const insertRows = (stored, { readers, owners }) => sql`
   insert into audience_rows (org_id, kind, item_id, listed_at, principal_id, is_owner)

@@ -4,10 +4,11 @@ import { invalid, Refusal } from '#core/errors.js';
 import { newId } from '#core/ids.js';
 import { loadManagedItem } from '#policies/items.js';
 import { findCurrentVersion, findFormDetails, saveForm } from '#repositories/forms/forms.js';
+import { findItemAsSaved } from '#repositories/items/items.js';
 import { createItem, removeItem, updateItem } from '../items/items.js';
 import { createOnce } from '../shared/createOnce.js';
 import { announceItemChange, notify } from '../shared/notify.js';
-import { getForm } from './forms.js';
+import { getForm, presentInFull } from './forms.js';
 
 const CONTENT = ['title', 'description', 'language', 'translations', 'fields'];
 
@@ -65,7 +66,8 @@ export async function changeForm(ctx, id, { audience, coOwnerIds, ...changes }) 
   await saveForm(ctx, form);
   announceItemChange(ctx, item);
   if (item.live && !before.publishedAt) await tellAudience(ctx, item);
-  return getForm(ctx, id, { original: true });
+  // A co-owner may just have stepped down, and still gets this one reply.
+  return presentInFull(ctx, await findItemAsSaved(ctx, 'form', id), { original: true });
 }
 
 /** Evidence is never deleted with a form: one that has any is archived instead. */

@@ -35,14 +35,18 @@ function asWritten({ title, description, language, translations, fields }) {
   return { title, description, shownLanguage: language, machineTranslated: false, translations, fields };
 }
 
+export async function presentInFull(ctx, item, { original }) {
+  const form = { ...item, ...(await findFormDetails(ctx, item.id)) };
+  const wording = original ? asWritten(form) : wordForm(form, ctx.actor.language);
+  return { ...presentListing(ctx.actor, form), ...wording };
+}
+
 /** In the reader's language or, with `original`, as its owners wrote it, translations included. */
 export async function getForm(ctx, id, { original } = {}) {
   const { actor } = ctx;
   const item = await findReadableItem(ctx, 'form', id);
   if (!item) return presentVersion(actor, id, found(await findReadablePin(ctx, id)));
-  const form = { ...item, ...(await findFormDetails(ctx, id)) };
-  const wording = original && ownsItem(actor, item) ? asWritten(form) : wordForm(form, actor.language);
-  return { ...presentListing(actor, form), ...wording };
+  return presentInFull(ctx, item, { original: original && ownsItem(actor, item) });
 }
 
 export async function listForms(ctx, { view, status, cursor, limit }) {

@@ -40,14 +40,18 @@ async function hasSmallAudience(ctx, article, tally) {
   return readers < SMALLEST_CELL;
 }
 
-/** `original` shows it as it was written, whatever the actor's language. */
-export async function getArticle(ctx, id, { language, original } = {}) {
-  const article = await loadArticle(ctx, id);
-  const [texts, standing] = await Promise.all([listTexts(ctx, id), findStanding(ctx, id)]);
+export async function presentInFull(ctx, article, language) {
+  const [texts, standing] = await Promise.all([listTexts(ctx, article.id), findStanding(ctx, article.id)]);
   const smallAudience = await hasSmallAudience(ctx, article, standing.tally);
   const whole = { ...article, ...standing, texts, smallAudience };
   requestRecounts(ctx, [whole]);
-  return presentArticle(ctx.actor, whole, original ? article.language : language);
+  return presentArticle(ctx.actor, whole, language);
+}
+
+/** `original` shows it as it was written, whatever the actor's language. */
+export async function getArticle(ctx, id, { language, original } = {}) {
+  const article = await loadArticle(ctx, id);
+  return presentInFull(ctx, article, original ? article.language : language);
 }
 
 /** The reader's other devices hear of it at once, and the owners when the percentage moves. */

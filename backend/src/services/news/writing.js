@@ -2,7 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { problem } from '#domain/validation.js';
 import { invalid, Refusal } from '#core/errors.js';
 import { readCursor, toPage } from '#core/paging.js';
-import { loadManagedArticle } from '#policies/news.js';
+import { loadManagedArticle, withArticle } from '#policies/news.js';
+import { findItemAsSaved } from '#repositories/items/items.js';
 import { insertArticle, insertRevision, listRevisions, updateArticle } from '#repositories/news/articles.js';
 import { listTexts } from '#repositories/news/texts.js';
 import { createItem, removeItem, updateItem } from '../items/items.js';
@@ -161,7 +162,9 @@ export async function changeArticle(
   const asksAgain = Boolean(material && article.publishedAt && !overtaken);
   if (changed || asksAgain)
     await saveArticle(ctx, before, texts, { changes, translations, material: asksAgain });
-  return getArticle(ctx, id, { original: true });
+  // A co-owner may just have stepped down, and still gets this one reply.
+  const saved = await withArticle(ctx, await findItemAsSaved(ctx, 'article', id));
+  return presentInFull(ctx, saved, saved.language);
 }
 
 /** What was once published is archived instead, as its acknowledgements are evidence. */
