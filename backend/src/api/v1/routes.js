@@ -88,7 +88,6 @@ export function registerRoutes(app, runtime, routes, { onReply }) {
       method: route.method,
       url: API_PREFIX + route.path,
       exposeHeadRoute: false,
-      bodyLimit: route.bodyLimit,
       async onRequest(request, reply) {
         reply.header('cache-control', 'no-store');
         await identifyCaller(runtime, route, request);

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { isActive } from '../members/people.js';
-import { anyOf, countForEach, firstOf, rowsOf } from '../shared/sql.js';
+import { anyOf, countForEach, firstOf, rowsOf, userIdsOf } from '../shared/sql.js';
 
 // `conversation` is an id, or a reference to a column that holds one.
 
@@ -93,11 +93,10 @@ export const countUnreadMessages = ({ db }, actors) =>
       where p.org_id = ${orgId} and p.user_id = ${userId} and not p.has_left`,
   );
 
-export async function listWithUnread({ db }, conversationId) {
-  const rows = await rowsOf(
+export function listWithUnread({ db }, conversationId) {
+  return userIdsOf(
     db,
     sql`select p.user_id from participants p
         where p.conversation_id = ${conversationId} and not p.has_left and exists (select from ${unreadMessages})`,
   );
-  return rows.map((row) => row.userId);
 }

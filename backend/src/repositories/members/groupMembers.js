@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { anyOf, rowsOf } from '../shared/sql.js';
+import { anyOf, rowsOf, userIdsOf } from '../shared/sql.js';
 
 /** Puts each of `placements` (`{ userId, groupIds }`) in exactly those groups, and in the groups above them.
  * What links give them stays. */
@@ -40,10 +40,9 @@ export const listPlacementsWithin = ({ db, orgId }, groupId) =>
   );
 
 /** Up to `limit` of the people in a group or below it. */
-export async function listUserIdsWithin({ db, orgId }, groupId, limit) {
-  const rows = await rowsOf(
+export function listUserIdsWithin({ db, orgId }, groupId, limit) {
+  return userIdsOf(
     db,
     sql`select user_id from group_members where org_id = ${orgId} and group_id = ${groupId} limit ${limit}`,
   );
-  return rows.map(({ userId }) => userId);
 }

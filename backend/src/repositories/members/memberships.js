@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { andIf, anyOf, firstOf, holdsWords, rowsOf } from '../shared/sql.js';
+import { andIf, anyOf, firstOf, holdsWords, rowsOf, userIdsOf } from '../shared/sql.js';
 
 import { inGroups, isActive } from './people.js';
 
@@ -81,10 +81,8 @@ export const updateMembership = ({ db, orgId }, userId, changes) =>
     .where('userId', '=', userId)
     .execute();
 
-export const listAdminIds = async ({ db, orgId, now }) =>
-  (
-    await rowsOf(
-      db,
-      sql`select m.user_id from memberships m where m.org_id = ${orgId} and m.role = 'admin' and ${isActive(now)}`,
-    )
-  ).map(({ userId }) => userId);
+export const listAdminIds = ({ db, orgId, now }) =>
+  userIdsOf(
+    db,
+    sql`select m.user_id from memberships m where m.org_id = ${orgId} and m.role = 'admin' and ${isActive(now)}`,
+  );

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { firstAmong } from '../shared/pages.js';
-import { andIf, rowsOf } from '../shared/sql.js';
+import { andIf, userIdsOf } from '../shared/sql.js';
 
 // `people` is a subquery with a `user_id` column, which may hold a handful or the whole organization.
 
@@ -25,8 +25,8 @@ export const pageByName = (orgId, people, { after, limit }) =>
   });
 
 /** Their next ids, for work that goes through them in chunks. */
-export async function listNextIds({ db, orgId }, people, { after, limit }) {
+export function listNextIds({ db, orgId }, people, { after, limit }) {
   const from = andIf(after, () => sql`user_id > ${after}`);
   const page = pageOf(orgId, people, { from, order: sql`r.user_id`, limit });
-  return (await rowsOf(db, sql`select user_id from ${page} m order by user_id`)).map(({ userId }) => userId);
+  return userIdsOf(db, sql`select user_id from ${page} m order by user_id`);
 }

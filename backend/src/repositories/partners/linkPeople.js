@@ -1,8 +1,6 @@
 import { sql } from 'kysely';
 import { inGroups, isActive } from '../members/people.js';
-import { andIf, anyOf, holdsWords, json, rowsOf } from '../shared/sql.js';
-
-const userIdsOf = async (db, query) => (await rowsOf(db, query)).map(({ userId }) => userId);
+import { andIf, anyOf, holdsWords, json, rowsOf, userIdsOf } from '../shared/sql.js';
 
 /** In the guest organization: the profiles of a group's active staff. Partners stay behind, so links never chain. */
 export const listCrossingProfiles = ({ db, orgId, now }, groupId, among) =>

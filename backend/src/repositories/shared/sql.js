@@ -22,6 +22,7 @@ export const plannedAnew = sql.raw(PLAN_ANEW);
 export const andIf = (value, condition) => (value ? sql`and ${condition(value)}` : sql``);
 
 export const rowsOf = async (db, query) => (await query.execute(db)).rows;
+export const userIdsOf = async (db, query) => (await rowsOf(db, query)).map(({ userId }) => userId);
 export const firstOf = async (db, query) => (await rowsOf(db, query))[0];
 
 /** The number that `countOf` selects for each of the actors, in one statement however many there are. */

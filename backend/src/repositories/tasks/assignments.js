@@ -1,11 +1,9 @@
 import { sql } from 'kysely';
 import { pageByName } from '../members/pages.js';
 import { inGroups, inScope, personJson } from '../members/people.js';
-import { andIf, anyOf, firstOf, plannedAnew, rowsOf } from '../shared/sql.js';
+import { andIf, anyOf, firstOf, plannedAnew, rowsOf, userIdsOf } from '../shared/sql.js';
 
 export const unfinished = sql`a.done_at is null and a.withdrawn_at is null`;
-
-const userIdsOf = async (db, query) => (await rowsOf(db, query)).map(({ userId }) => userId);
 
 export const findAssignment = ({ db }, taskId, userId) =>
   firstOf(db, sql`select * from assignments where task_id = ${taskId} and user_id = ${userId}`);

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { membersOf, personOf } from '../members/people.js';
-import { anyOf, rowsOf } from '../shared/sql.js';
+import { anyOf, rowsOf, userIdsOf } from '../shared/sql.js';
 import { unfinished } from './assignments.js';
 import { rowsAmong } from './placements.js';
 
@@ -21,10 +21,10 @@ export const answerForLocation = ({ db, now }, { taskId, locationId }, userId) =
       where task_id = ${taskId} and location_id = ${locationId}`.execute(db);
 
 /** Completes the assignments whose locations are all settled, among `who` or at `who.locationId`. Returns whose. */
-export async function settleAssignments({ db, orgId }, taskId, who) {
+export function settleAssignments({ db, orgId }, taskId, who) {
   const people = who.locationId ? { userIds: sql`array(${membersOf(orgId, [who.locationId])})` } : who;
   // An upsert finds each row by its key, where an update might read the whole task.
-  const rows = await rowsOf(
+  return userIdsOf(
     db,
     sql`insert into assignments (task_id, user_id, org_id, assigned_at, counted, location_ids, done_at)
         select task_id, user_id, org_id, assigned_at, counted, location_ids, settled.at
@@ -35,12 +35,11 @@ export async function settleAssignments({ db, orgId }, taskId, who) {
         where ${unfinished}
         on conflict (task_id, user_id) do update set done_at = excluded.done_at returning user_id`,
   );
-  return rows.map(({ userId }) => userId);
 }
 
 /** Makes a location outstanding again for everyone who answers for it. Returns who that is. */
-export async function reopenLocation({ db, now }, { taskId, locationId }, reason) {
-  const rows = await rowsOf(
+export function reopenLocation({ db, now }, { taskId, locationId }, reason) {
+  return userIdsOf(
     db,
     sql`with reopened as (
           update task_locations set done_at = null, answered_by = '{}'
@@ -48,7 +47,6 @@ export async function reopenLocation({ db, now }, { taskId, locationId }, reason
         update assignments set done_at = null, response_id = null, reopened_at = ${now}, reopen_reason = ${reason}
         where task_id = ${taskId} and ${locationId} = any(location_ids) and withdrawn_at is null returning user_id`,
   );
-  return rows.map(({ userId }) => userId);
 }
 
 const runningAtOrBelow = (orgId, groupId) => sql`g.org_id = ${orgId} and ${groupId} = any(g.path)

@@ -1,8 +1,6 @@
 import { sql } from 'kysely';
 import { recipientsOf } from '../audiences/recipients.js';
-import { andIf, anyOf, firstOf, rowsOf } from '../shared/sql.js';
-
-const userIdsOf = async (db, query) => (await rowsOf(db, query)).map(({ userId }) => userId);
+import { andIf, anyOf, firstOf, rowsOf, userIdsOf } from '../shared/sql.js';
 
 const newcomers = (ctx, task) => sql`select user_id from ${recipientsOf(ctx, task.audience)} r
   except select user_id from assignments where task_id = ${task.id} and withdrawn_at is null`;

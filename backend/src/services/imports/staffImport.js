@@ -2,7 +2,7 @@ import { isPartner } from '#domain/roles.js';
 import { csvDownload } from '#core/csv.js';
 import { Refusal } from '#core/errors.js';
 import { rooms } from '#core/rooms.js';
-import { wordingFor } from '#core/wording.js';
+import { wordingForActor } from '#core/wording.js';
 import { insertTopLevelGroups, updateRoles } from '#repositories/imports/roster.js';
 import { placeInGroups } from '#repositories/members/groupMembers.js';
 import { upsertInvites } from '#repositories/members/invites.js';
@@ -20,8 +20,6 @@ function* chunksOf(rows) {
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT)
     yield rows.slice(start, start + ROWS_PER_STATEMENT);
 }
-
-const wordingOf = (actor) => wordingFor(actor.language, actor.organization.defaultLanguage);
 
 const toOffer = ({ email, role, groupIds, displayName, language, known }) => ({
   email,
@@ -74,7 +72,7 @@ async function applyPlan(ctx, { rows, newGroups }, summary) {
 }
 
 function report(actor, list, plan, maxRows) {
-  const t = wordingOf(actor);
+  const t = wordingForActor(actor);
   const problems = [...list.problems, ...plan.problems].sort((a, b) => a.row - b.row);
   const count = (wanted) => plan.rows.filter(({ action }) => action === wanted).length;
   return {
@@ -112,7 +110,7 @@ export async function importStaff({ transact }, bytes, { dryRun, encoding, newGr
 
 export const staffListTemplate = ({ actor }) =>
   csvDownload({
-    name: wordingOf(actor)('imports:template'),
+    name: wordingForActor(actor)('imports:template'),
     language: actor.language,
     header: ['email', 'name', 'role', 'groups', 'language'],
     rows: [['sample@example.com', 'Sample Person', 'member', 'Store 12|Bakery', 'en']],
