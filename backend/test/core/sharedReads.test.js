@@ -79,3 +79,10 @@ it('looks up the memberships of reads that arrive together in one statement', as
   );
   assert.equal(statements.filter((text) => text.includes('from sessions')).length, 1);
 });
+
+it('retries the reads behind a failed one, also when their statement is new to the connection', async () => {
+  const { admin } = await server.addOrganization();
+  const sound = [admin, async ({ db }) => (await sql`select ${7}::integer as n`.execute(db)).rows[0].n];
+  const failing = [admin, ({ db }) => sql`select 1 / 0`.execute(db)];
+  assert.deepEqual(await readTogether([failing, sound, sound]), ['22012', 7, 7]);
+});

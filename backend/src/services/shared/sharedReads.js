@@ -4,7 +4,8 @@ import { inOrganization } from './context.js';
 
 // More would leave the other connections idle while one works through them.
 const READS_PER_TRANSACTION = 8;
-const IN_FAILED_TRANSACTION = '25P02';
+// Behind a failed statement PostgreSQL runs none, and prepares none: the transaction is aborted, or the name unknown.
+const SPOILED_BY_ANOTHER = ['25P02', '26000'];
 
 async function readAll(ctx, reads) {
   const memberships = await findSessionMemberships(
@@ -41,8 +42,7 @@ export function createSharedReads(runtime) {
     const place = reads.push({ sessionId, work }) - 1;
     const { status, value, reason } = (await outcomes)[place];
     if (status === 'fulfilled') return value;
-    // Another read's statement failed, which spoils the transaction for those behind it.
-    if (reason.code === IN_FAILED_TRANSACTION && reads.length > 1) return read(orgId, sessionId, work);
+    if (SPOILED_BY_ANOTHER.includes(reason.code) && place > 0) return read(orgId, sessionId, work);
     throw reason;
   };
 }
