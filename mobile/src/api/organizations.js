@@ -10,4 +10,4 @@ export const useChangeOrganization = () =>
   });
 
 export const useCreateOrganization = () =>
-  useOrgMutation({ orgId: null, request: (api, organization) => api.post('/organizations', organization) });
+  useOrgMutation({ orgId: null, request: (api, organization) => api.create('/organizations', organization) });
