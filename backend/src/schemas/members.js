@@ -37,6 +37,7 @@ export const member = record({
   accessEndsAt: time.nullable(),
   linked: boolean,
   linkedGroupIds: arrayOf(uuid),
+  hasItemsToTakeOver: boolean.optional(),
 });
 
 const groupNode = record({

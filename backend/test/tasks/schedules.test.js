@@ -96,21 +96,30 @@ test("tasks that are sent while the organization's zone changes are due in the n
   assert.deepEqual([...new Set(await deadlinesOf(mia))], ['2037-01-10T00:00:00.000Z']);
 });
 
-test('a scheduled task waits for its time, and for a steward', async () => {
-  server.setClock('2037-01-05T10:00Z');
-  const { org, lead, hamburg, join, send } = await addChain(server);
-  const mia = await join('Mia', [hamburg]);
-  const task = await send([hamburg], { sendAt: '2037-01-06T10:00:00Z' });
-  await advanceTo('2037-01-06T09:59Z');
-  await assert.rejects(mia.get(`/tasks/${task.id}`), { status: 404 });
+for (const [fate, change] of Object.entries({
+  deactivated: { status: 'deactivated' },
+  demoted: { role: 'member' },
+})) {
+  test(`a scheduled task waits for its time, and for a takeover from its ${fate} author`, async () => {
+    server.setClock('2037-01-05T10:00Z');
+    const { org, lead, hamburg, join, send } = await addChain(server);
+    const mia = await join('Mia', [hamburg]);
+    const task = await send([hamburg], { sendAt: '2037-01-06T10:00:00Z' });
+    const author = `/members/${lead.id}`;
+    await advanceTo('2037-01-06T09:59Z');
+    await assert.rejects(mia.get(`/tasks/${task.id}`), { status: 404 });
+    assert.equal((await org.admin.get(author)).hasItemsToTakeOver, false);
+    await assert.rejects(org.admin.post(`${author}/takeover`), { code: 'MEMBER_STILL_ACTIVE' });
 
-  await org.admin.patch(`/members/${lead.id}`, { status: 'deactivated' });
-  await advanceTo('2037-01-06T10:01Z');
-  assert.deepEqual(await titlesOf(mia, ''), []);
-  await org.admin.post(`/members/${lead.id}/takeover`);
-  await advanceTo('2037-01-06T10:02Z');
-  assert.deepEqual(await titlesOf(mia, 'state=open'), [task.title]);
-});
+    assert.equal((await org.admin.patch(author, change)).hasItemsToTakeOver, true);
+    await advanceTo('2037-01-06T10:01Z');
+    assert.deepEqual(await titlesOf(mia, ''), []);
+    await org.admin.post(`${author}/takeover`);
+    await advanceTo('2037-01-06T10:02Z');
+    assert.deepEqual(await titlesOf(mia, 'state=open'), [task.title]);
+    assert.equal((await org.admin.get(author)).hasItemsToTakeOver, false);
+  });
+}
 
 test('a series runs once each time for the audience of that day, and can be paused and ended', async () => {
   server.setClock('2037-03-22T12:00Z');

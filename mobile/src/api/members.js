@@ -54,7 +54,7 @@ export const useChangeGroupsOf = () =>
 export const useTakeOver = (id) =>
   useOrgMutation({
     request: (api) => api.post(`/members/${id}/takeover`),
-    refresh: ['task', 'article', 'form', 'document'],
+    refresh: ['member', 'task', 'article', 'form', 'document'],
   });
 
 export const useInvite = () =>

@@ -67,6 +67,17 @@ export const deleteItem = ({ db, orgId }, id) =>
 export const hasActiveSteward = (now) => sql`exists (select from memberships m
   where m.org_id = i.org_id and m.user_id = i.steward_id and m.role in ('manager', 'admin') and ${isActive(now)})`;
 
+/** Whether `transferItems` would find anything of this person's. */
+export const answersForItems = async ({ db, orgId }, userId) =>
+  Boolean(
+    await firstOf(
+      db,
+      sql`select 1 as found from audience_rows a
+          where a.org_id = ${orgId} and a.kind in ('task', 'article', 'form', 'document') and a.principal_id = ${userId}
+            and a.is_owner and (select steward_id from items where id = a.item_id) = ${userId} limit 1`,
+    ),
+  );
+
 /** Posts are left alone: they have nothing to follow up, and would only become readable. */
 export async function transferItems({ db, orgId }, { from, to }) {
   const moved = await rowsOf(

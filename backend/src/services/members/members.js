@@ -1,8 +1,8 @@
-import { isAdmin, isPartner } from '#domain/roles.js';
+import { isAdmin, isManager, isPartner } from '#domain/roles.js';
 import { found, Refusal } from '#core/errors.js';
 import { readCursor, toPage } from '#core/paging.js';
 import { ADMINS } from '#policies/actors.js';
-import { transferItems } from '#repositories/items/items.js';
+import { answersForItems, transferItems } from '#repositories/items/items.js';
 import { placeInGroups } from '#repositories/members/groupMembers.js';
 import { findGroups } from '#repositories/members/groups.js';
 import {
@@ -30,7 +30,13 @@ export async function listMembers(ctx, { cursor, limit, ...filters }) {
   return toPage(rows, limit, (row) => [row.sortName, row.key], presentMember);
 }
 
-export const getMember = async (ctx, userId) => presentMember(found(await findMember(ctx, userId)));
+const runsItems = ({ role, status }) => isManager(role) && status === 'active';
+
+/** `hasItemsToTakeOver` tells of items that nobody runs any more, and whose schedules wait. */
+export async function getMember(ctx, userId) {
+  const member = presentMember(found(await findMember(ctx, userId)));
+  return { ...member, hasItemsToTakeOver: !runsItems(member) && (await answersForItems(ctx, userId)) };
+}
 
 const isActiveAdmin = ({ role, status }) => isAdmin(role) && status === 'active';
 
@@ -86,7 +92,7 @@ export async function changeMember(ctx, userId, changes) {
 }
 
 export async function takeOverItems(ctx, userId) {
-  if ((await getMember(ctx, userId)).status === 'active') throw new Refusal('MEMBER_STILL_ACTIVE');
+  if (runsItems(await getMember(ctx, userId))) throw new Refusal('MEMBER_STILL_ACTIVE');
   const itemIds = await transferItems(ctx, { from: userId, to: ctx.actor.userId });
   await audit(ctx, 'member.itemsTakenOver', userId, { count: itemIds.length });
   await callHooks(ctx, 'itemsTakenOver', itemIds);

@@ -29,7 +29,8 @@ export default [
   },
   {
     route: 'POST /members/:userId/takeover',
-    summary: "Take over a deactivated member's tasks, articles, forms and documents",
+    summary:
+      'Take over the tasks, articles, forms and documents of someone who is deactivated or no longer a manager',
     access: 'admin',
     returns: record({ count: integer }),
     run: (ctx, { params }) => takeOverItems(ctx, params.userId),

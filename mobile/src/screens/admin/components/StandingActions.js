@@ -9,7 +9,7 @@ import { confirm } from '@/utils/confirm';
 import { showToast } from '@/utils/toast';
 import { memberAsPerson } from './MemberCard';
 
-/** Deactivates a member; or, once that is done, reactivates them or takes over their items. */
+/** Deactivates or reactivates a member, and takes over the items that they can no longer run. */
 export function StandingActions({ member }) {
   const { t } = useTranslation('admin');
   const change = useChangeMember(member.userId);
@@ -34,19 +34,21 @@ export function StandingActions({ member }) {
   }
 
   const row = { chevron: false, disabled: change.isPending || takeOver.isPending };
-  return member.status === 'active' ? (
+  return (
     <SettingsGroup>
-      <SettingsRow {...row} destructive icon={UserX} label={t('member.deactivate')} onPress={deactivate} />
-    </SettingsGroup>
-  ) : (
-    <SettingsGroup>
-      <SettingsRow
-        {...row}
-        icon={UserCheck}
-        label={t('member.reactivate')}
-        onPress={() => change.mutate({ status: 'active' })}
-      />
-      <SettingsRow {...row} icon={FolderInput} label={t('member.takeOver')} onPress={takeItems} />
+      {member.status === 'active' ? (
+        <SettingsRow {...row} destructive icon={UserX} label={t('member.deactivate')} onPress={deactivate} />
+      ) : (
+        <SettingsRow
+          {...row}
+          icon={UserCheck}
+          label={t('member.reactivate')}
+          onPress={() => change.mutate({ status: 'active' })}
+        />
+      )}
+      {member.hasItemsToTakeOver && (
+        <SettingsRow {...row} icon={FolderInput} label={t('member.takeOver')} onPress={takeItems} />
+      )}
     </SettingsGroup>
   );
 }
