@@ -35,8 +35,7 @@ export function PdfViewer({ uri, label, scale, placeholder, onError }) {
   const opened = usePdf(uri, onError);
   const [room, setRoom] = useState(0);
   const width = Math.min(room - MARGIN, MAX_FIT_WIDTH) * scale;
-  // A hidden screen measures 0, and must not lose its place for that.
-  const measure = ({ nativeEvent: { layout } }) => layout.width && setRoom(layout.width);
+  const measure = ({ nativeEvent: { layout } }) => setRoom(layout.width);
   return (
     <View className="flex-1" onLayout={measure}>
       {opened && room ? (
