@@ -152,6 +152,8 @@ test('a partner does a task in its own language, and learns nothing of the audie
     [seen.title, seen.description, seen.checklist[0].text],
     ['Kühlschrank prüfen', 'Before noon', 'Dichtung'],
   );
+  const [listed] = (await partner.get('/tasks?state=open')).items;
+  assert.deepEqual([listed.title, listed.shownLanguage], ['Kühlschrank prüfen', 'de']);
   assert.deepEqual(
     ['audience', 'progress', 'coOwners', 'coOwnerIds'].filter((key) => key in seen),
     [],

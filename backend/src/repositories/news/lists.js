@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { addressedTo, feedOf, readableBy } from '../items/access.js';
 import { itemCardColumns, namesAsOwner } from '../items/items.js';
-import { andIf, anyOf, countForEach, firstOf, holdsWords, rowsOf } from '../shared/sql.js';
+import { andIf, anyOf, countForEach, firstOf, holdsWords, rowsOf, suitsReader } from '../shared/sql.js';
 import { tallyOf } from './tallies.js';
 
 /** The badge shows "99+" from here on, so counting stops. */
@@ -50,7 +50,7 @@ function cardsOf(ctx, page, { withTallies }) {
             (select json_agg(json_build_object('language', t.language, 'title', t.title, 'excerpt', t.excerpt,
                 'sourceRevision', t.source_revision, 'machine', t.machine))
               from article_texts t where t.article_id = n.id
-                and (t.language = n.language or split_part(t.language, '-', 1) = ${actor.language.split('-')[0]})) as texts
+                and (t.language = n.language or ${suitsReader(actor, sql`t.language`)})) as texts
           from articles n join items i using (id) where n.id = page.item_id offset 0) card
         order by page.shelf desc, page.listed_at desc, page.item_id desc`,
   );

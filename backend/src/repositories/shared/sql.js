@@ -12,6 +12,9 @@ export const anyOf = (ids) => sql`any(${ids}::uuid[])`;
 export const holdsWords = (column, query) =>
   sql`${column} like all(${searchWords(query).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)}::text[])`;
 
+/** Whether a language tag could be the one that `matchLanguage` picks for the actor. */
+export const suitsReader = ({ language }, tag) => sql`split_part(${tag}, '-', 1) = ${language.split('-')[0]}`;
+
 /**
  * For SQL that no one plan suits: its values decide between a store and the whole organization, or it looks up many
  * rows in a table that one request can grow from a page, where a scan is best, to 100,000 rows.

@@ -1,15 +1,19 @@
 import { sql } from 'kysely';
 import { feedOf, readableBy } from '../items/access.js';
 import { itemCardColumns } from '../items/items.js';
-import { andIf, countForEach, rowsOf } from '../shared/sql.js';
+import { andIf, countForEach, rowsOf, suitsReader } from '../shared/sql.js';
 
 /** Stands for "no deadline" in a cursor, as it sorts last too. */
 export const NEVER = '9999-12-31T23:59:59.999Z';
 
+/** Only those that the reader might be shown: each can be as long as the task itself. */
+const likelyTranslations = (actor) => sql`(select coalesce(json_object_agg(key, value), '{}')
+  from jsonb_each(t.translations) where ${suitsReader(actor, sql`key`)})`;
+
 const columns = (
   ctx,
 ) => sql`${itemCardColumns(ctx)}, t.status, t.language, t.title, t.description, t.checklist,
-  t.translations, t.attachments, t.form_id, t.form_version, t.completion, t.due_at, t.due_local, t.closed_at,
+  ${likelyTranslations(ctx.actor)} as translations, t.attachments, t.form_id, t.form_version, t.completion, t.due_at, t.due_local, t.closed_at,
   t.assigned_count, t.done_count, t.auto_add, t.remind_before_minutes, t.send_at, t.repeat, t.next_run_at, t.series_id,
   a.user_id, a.due_at as own_due_at, a.done_at, a.withdrawn_at, a.counted, to_json(a.checked_ids) as checked_ids,
   a.response_id, a.reopened_at, a.reopen_reason`;
