@@ -208,18 +208,18 @@ test('a large send that breaks off halfway is finished later, and loses nobody',
   const run = (statement) => server.runtime.database.pool.query(statement);
   await run(`
     insert into memberships (org_id, user_id, role, status, display_name, sort_name, joined_at)
-    select '${org.id}', gen_random_uuid(), 'member', 'active', 'Sample', md5(n::text), now() from generate_series(1, 11998) n;
+    select '${org.id}', gen_random_uuid(), 'member', 'active', 'Sample', md5(n::text), now() from generate_series(1, 26998) n;
     alter table assignments add constraint break_off check (user_id < 'f0000000-0000-0000-0000-000000000000') not valid`);
   const { log } = server.runtime;
   log.level = 'silent';
   const task = await send([], { audience: { allOrg: true } });
   log.level = 'error';
-  assert.equal(await score(task), '0/10000');
+  assert.equal(await score(task), '0/25000');
 
   await run('alter table assignments drop constraint break_off');
   await advanceTo();
-  assert.equal(await score(task), '0/12000');
-  assert.equal((await lead.get(`/tasks/${task.id}`)).progress.assigned, 12_000);
+  assert.equal(await score(task), '0/27000');
+  assert.equal((await lead.get(`/tasks/${task.id}`)).progress.assigned, 27_000);
 
   // So many are found by walking the names, where a few would be sorted.
   await run(

@@ -17,7 +17,7 @@ const SWEEPS = ['send', 'add', 'update'];
 /** People in one transaction: few enough that other requests hardly wait for the embedded database. */
 export const PEOPLE_AT_ONCE = 2500;
 /** On PostgreSQL, only changes to the same task and to the roster wait for a sweep's transaction. */
-const PEOPLE_AT_ONCE_ON_POSTGRES = 10_000;
+const PEOPLE_AT_ONCE_ON_POSTGRES = 25_000;
 
 export const notifyPeople = (ctx, taskId, userIds) =>
   notify(ctx, { kind: 'task', id: taskId, audience: audienceOf(userIds) });
