@@ -237,5 +237,5 @@ test('a large send that breaks off halfway is finished later, and loses nobody',
 
   await lead.patch(`/tasks/${task.id}`, { dueAt: '2020-01-01T00:00:00Z' });
   assert.equal((await lead.get(`/tasks/${task.id}/progress`)).overdue, 27_000);
-  assert.equal((await lead.get(`/tasks/${task.id}/export`)).toString().trim().split('\n').length, 12_001);
+  assert.equal((await lead.get(`/tasks/${task.id}/export`)).toString().trim().split('\n').length, 27_001);
 });
