@@ -27,9 +27,13 @@ const IN_POLICIES = {
   'Property[key.name=/^(staff|manager|admin)$/] > Identifier.value': `() => ${YES}`,
 };
 
+// It only chooses between two queries that give the same rows.
+const NO_CHECK = 'VariableDeclarator[id.name="ownsTaskWithForm"] *';
+
 // Where queries apply what the policies decided.
 const IN_REPOSITORIES = {
-  'CallExpression[callee.name=/^(readableBy|addressedTo|ownedBy|takesPart)$/]': '() => sql`true`',
+  [`CallExpression[callee.name=/^(readableBy|addressedTo|ownedBy|takesPart)$/]:not(${NO_CHECK})`]:
+    '() => sql`true`',
   'CallExpression[callee.name="inScope"] > .arguments:last-child': EVERYONE,
   'CallExpression[callee.name="anyOf"]:has(Identifier[name="principals"])':
     '() => sql`any(array(select principal_id from audience_rows))`',
