@@ -126,11 +126,13 @@ describe('upkeep of the embedded database', embeddedOnly, () => {
   const one = async (text) => (await plain.runtime.database.pool.query(text)).rows[0];
 
   test('a changed table gets statistics, its dead space back, and a checkpoint', async () => {
+    // The schedule would otherwise get there first, once a minute.
+    await plain.runtime.jobs.stop();
     await one(`insert into attempt_counts select n, 1, now() from generate_series(1, 5000) n`);
     await one(`delete from attempt_counts where count = 1 and key_hash ~ '^\\d{3,4}$'`);
     // PostgreSQL passes on its counts of changes once a second.
     await eventually(
-      async () => (await one(`select pg_stat_get_dead_tuples('attempt_counts'::regclass) as n`)).n > 0,
+      async () => (await one(`select pg_stat_get_dead_tuples('attempt_counts'::regclass) as n`)).n >= 4900,
     );
     const state = `select reltuples::int as rows, pg_relation_size(oid) as bytes,
       (select checkpoint_lsn from pg_control_checkpoint()) as checkpoint from pg_class where relname = 'attempt_counts'`;
