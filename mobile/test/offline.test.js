@@ -78,6 +78,24 @@ test('a refusal is shown and kept without blocking the lane, and can be retried 
   await outboxEmpties();
 });
 
+test('a fault on the device gets a second try, and is shown if it lasts', async () => {
+  await setOnline(false);
+  await queueGroups(['Broken off']);
+  const write = AsyncStorage.setItem.getMockImplementation();
+  AsyncStorage.setItem.mockImplementation(async (key, value) => {
+    if (!key.includes('outbox/')) return write(key, value);
+    AsyncStorage.setItem.mockImplementation(write);
+    throw new Error('Broken off');
+  });
+  await setOnline(true);
+  await outboxEmpties();
+  expect(AsyncStorage.setItem.getMockImplementation()).toBe(write);
+  expect(await groupNames()).toEqual(['Broken off']);
+
+  await queueGroups([], { steps: [{ type: 'request', method: 'unknown', path: '/groups' }] });
+  await screen.findByText('Not sent: Something went wrong.');
+});
+
 test('a newer entry replaces a waiting one, and the same id is queued once', async () => {
   await setOnline(false);
   await queueGroups(['Old'], { replaces: 'ticks' });

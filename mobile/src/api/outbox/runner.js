@@ -9,6 +9,7 @@ import { showToast } from '@/utils/toast';
 
 import { refreshNow } from '../cache/refresh';
 import { apiFor } from '../client';
+import { ApiError } from '../errors';
 import { reasonOf } from '../failures';
 import { allEntries, eraseStoredEntry, findEntry, removeEntry, saveEntry } from './entries';
 import { releaseSteps, stepType } from './stepTypes';
@@ -61,9 +62,15 @@ async function finish(entry) {
   });
 }
 
+const isDeviceFault = (error) => !(error instanceof ApiError);
+
+// A fault on the device gets a second try: leaving a web page, for one, breaks off the reading of a file.
+const mayPass = (entry, error) => error.retryable || (isDeviceFault(error) && !entry.error?.onDevice);
+
 function retryLater(entry, error) {
   const lane = laneOf(entry);
-  show(entry, { failures: entry.failures + 1, error: { message: error.message, code: error.code } });
+  const { message, code } = error;
+  show(entry, { failures: entry.failures + 1, error: { message, code, onDevice: isDeviceFault(error) } });
   resting.set(
     lane,
     setTimeout(() => {
@@ -87,7 +94,7 @@ async function sendEntry(entry) {
     if (await runSteps(entry)) await finish(entry);
   } catch (error) {
     const current = findEntry(entry.id);
-    if (current) await (error.retryable ? retryLater : setAside)(current, error);
+    if (current) await (mayPass(current, error) ? retryLater : setAside)(current, error);
   }
 }
 
