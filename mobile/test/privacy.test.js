@@ -6,7 +6,7 @@ import { PASSWORD } from '#testing/world.js';
 import { setLanguage } from '@/i18n';
 import { formatDateTime } from '@/i18n/format';
 
-import { fill, press, renderApp, world } from './support/app';
+import { fill, press, renderApp, renderSignedOut, world } from './support/app';
 
 let org;
 beforeEach(async () => {
@@ -36,6 +36,28 @@ test('a member exports their data, ends another sign-in, and deletes their accou
   await fill('Current password', 'not my password');
   await press('Delete for good');
   await screen.findByText('That is not your current password.');
+  await fill('Current password', PASSWORD);
+  await press('Delete for good');
+  await screen.findByText('Your account has been deleted.');
+  await expect(signIn(mia)).rejects.toMatchObject({ status: 401 });
+});
+
+test('someone with no membership left signs in, exports their data and deletes their account', async () => {
+  const mia = await org.addPerson('Mia Member');
+  await org.admin.patch(`/members/${mia.id}`, { status: 'deactivated' });
+  await renderSignedOut();
+  await fill('E-mail address', mia.email);
+  await fill('Password', PASSWORD);
+  await press('Sign in');
+  await press('Export or delete my data');
+  await screen.findByText('This device');
+
+  shareAsync.mockClear();
+  await press(/^Export my data/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(Buffer.from(new File(shareAsync.mock.calls[0][0]).bytesSync()).toString()).toContain(mia.email);
+
+  await press('Delete my account');
   await fill('Current password', PASSWORD);
   await press('Delete for good');
   await screen.findByText('Your account has been deleted.');

@@ -1,5 +1,6 @@
 import { isAdmin, isManager, isPartner, isStaff } from '#domain/roles.js';
-import { forbidden } from '#core/errors.js';
+import { forbidden, Refusal } from '#core/errors.js';
+import { listActiveMemberships } from '#repositories/members/actors.js';
 
 /** The principal that stands for an organization's admins. */
 export const ADMINS = '00000000-0000-0000-0000-000000000001';
@@ -39,6 +40,15 @@ export function requireAccess(actor, access) {
   if (!mayActAs(actor, access)) throw forbidden();
 }
 
-export function requireOperator(user) {
+function requireOperator(user) {
   if (!user.isOperator) throw forbidden();
 }
+
+/** Someone with no membership left may only export or delete their data. The operator's work needs no membership. */
+async function requireAccountInUse(user, ctx) {
+  const inUse = user.isOperator || (await listActiveMemberships(ctx, user.id, { limit: 1 })).length > 0;
+  if (!inUse) throw new Refusal('NO_ACTIVE_MEMBERSHIP');
+}
+
+/** The values of a route's `access` that need a sign-in and no organization, and what each checks beyond that. */
+export const ACCOUNT_ACCESS = { signedIn: () => {}, user: requireAccountInUse, operator: requireOperator };

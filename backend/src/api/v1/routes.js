@@ -13,7 +13,8 @@ export const API_PREFIX = '/api/v1';
 /**
  * Every file in endpoints/ exports an array of these:
  * - `route`, such as 'POST /tasks/:id/done', and `summary`. Parameters named `id` or `…Id` must be ids.
- * - `access`: public, user, operator (across organizations), or member, staff, manager, admin (inside one).
+ * - `access`: public, signedIn, user, operator (across organizations), or member, staff, manager, admin (inside one).
+ *   Unlike `user`, `signedIn` lets in someone with no membership left.
  * - `query`, `body`, `returns`: yup schemas. `accepts` and `produces` name media types other than JSON.
  * - `run(ctx, { params, query, body, device, request, reply })`, in one transaction, read-only for a GET unless
  *   `readOnly` says otherwise. With `transaction: false`, for slow work, `ctx` has `transact(work)` in place of `db`.

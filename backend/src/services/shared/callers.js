@@ -1,7 +1,7 @@
 import { isPartner } from '#domain/roles.js';
 import { ID_PATTERN } from '#domain/ids.js';
 import { Refusal } from '#core/errors.js';
-import { requireAccess, requireOperator, toActor } from '#policies/actors.js';
+import { ACCOUNT_ACCESS, requireAccess, toActor } from '#policies/actors.js';
 import { findSessionUser } from '#repositories/accounts/sessions.js';
 import {
   findActiveMembership,
@@ -22,7 +22,7 @@ function asUser(runtime, caller, access, work, options) {
     const user = await findSessionUser(ctx.db, caller.identity.sessionId);
     if (!user) throw new Refusal('NOT_SIGNED_IN');
     caller.languages = [user.language, ...caller.languages];
-    if (access === 'operator') requireOperator(user);
+    await ACCOUNT_ACCESS[access](user, ctx);
     return work({ ...ctx, user, sessionId: caller.identity.sessionId });
   };
   return acrossOrganizations(runtime, authorized, options);
@@ -70,7 +70,7 @@ function asMember(runtime, caller, access, work, { readOnly, shared, eager } = {
  */
 export async function asCaller(runtime, caller, access, work, options) {
   if (access === 'public') return acrossOrganizations(runtime, work, options);
-  const authorize = access === 'user' || access === 'operator' ? asUser : asMember;
+  const authorize = access in ACCOUNT_ACCESS ? asUser : asMember;
   return authorize(runtime, caller, access, work, options);
 }
 

@@ -9,7 +9,7 @@ export default [
   {
     route: 'GET /me',
     summary: 'The signed-in user',
-    access: 'user',
+    access: 'signedIn',
     returns: user,
     run: (ctx) => presentUser(ctx.user),
   },
@@ -32,7 +32,7 @@ export default [
   {
     route: 'GET /me/memberships',
     summary: 'The organizations that the user has access to, with unread counts',
-    access: 'user',
+    access: 'signedIn',
     query: pageQuery(),
     returns: page(membership),
     run: (ctx, { query }) => listMemberships(ctx, query),

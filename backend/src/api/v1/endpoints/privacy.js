@@ -9,7 +9,7 @@ export default [
   {
     route: 'POST /me/export',
     summary: 'An archive of everything about the caller',
-    access: 'user',
+    access: 'signedIn',
     transaction: false,
     produces: 'application/zip',
     run: exportOwnData,
@@ -17,7 +17,7 @@ export default [
   {
     route: 'POST /me/deletion',
     summary: "Delete the caller's account",
-    access: 'user',
+    access: 'signedIn',
     transaction: false,
     body: deletionSchema,
     run: (caller, { body, device }) => requestDeletion(caller, body, device),
@@ -25,14 +25,14 @@ export default [
   {
     route: 'GET /me/sessions',
     summary: "The caller's sign-ins",
-    access: 'user',
+    access: 'signedIn',
     returns: page(signIn),
     run: listSignIns,
   },
   {
     route: 'DELETE /me/sessions/:id',
     summary: "End one of the caller's sign-ins",
-    access: 'user',
+    access: 'signedIn',
     run: (ctx, { params }) => endSignIn(ctx, params.id),
   },
 ];
