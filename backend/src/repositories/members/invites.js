@@ -26,14 +26,19 @@ export async function upsertInvites({ db, orgId, now }, offers) {
   return stored.map(({ id }) => id);
 }
 
-export const findInviteWithOrganization = (db, id) =>
+const inviteWithOrganization = (db, id) =>
   db
     .selectFrom('invites')
     .innerJoin('organizations', 'organizations.id', 'invites.orgId')
     .selectAll('invites')
     .select(['organizations.name as orgName', 'organizations.defaultLanguage'])
-    .where('invites.id', '=', id)
-    .executeTakeFirst();
+    .where('invites.id', '=', id);
+
+export const findInviteWithOrganization = (db, id) => inviteWithOrganization(db, id).executeTakeFirst();
+
+/** Also keeps the invite from being accepted or revoked until the transaction ends. */
+export const holdInviteWithOrganization = (db, id) =>
+  inviteWithOrganization(db, id).forKeyShare('invites').executeTakeFirst();
 
 export const touchInvite = ({ db, orgId, now }, id) =>
   db

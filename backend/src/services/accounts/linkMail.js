@@ -1,7 +1,7 @@
 import { nameWithin } from '#domain/languages.js';
 import { wordingFor } from '#core/wording.js';
 import { findUser, findUserByEmail } from '#repositories/accounts/users.js';
-import { findInviteWithOrganization } from '#repositories/members/invites.js';
+import { holdInviteWithOrganization } from '#repositories/members/invites.js';
 import { countAttempt } from '../shared/attempts.js';
 import { loadActors } from '../shared/callers.js';
 import { acrossOrganizations } from '../shared/context.js';
@@ -40,7 +40,7 @@ export const mailAccountLink = (runtime, { purpose, userId }) =>
 
 export const mailInviteLink = (runtime, { inviteId }) =>
   sendLink(runtime, async (ctx) => {
-    const invite = await findInviteWithOrganization(ctx.db, inviteId);
+    const invite = await holdInviteWithOrganization(ctx.db, inviteId);
     if (!invite) return null;
     const user = await findUserByEmail(ctx.db, invite.email);
     const t = wordingFor(user?.language, invite.language, invite.defaultLanguage);

@@ -40,6 +40,8 @@ export async function resendInvite(ctx, id) {
 }
 
 export async function revokeInvite(ctx, id) {
+  // Accepting locks the link and then the invite, and this the other way round, so they must take turns.
+  await holdRoster(ctx);
   found(await deleteInvite(ctx, id));
   await audit(ctx, 'invite.revoked', id);
   announceMemberChange(ctx, id);
