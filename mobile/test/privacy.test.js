@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { linkGroups } from '#testing/links.js';
 import { PASSWORD } from '#testing/world.js';
 
 import { setLanguage } from '@/i18n';
@@ -71,6 +72,33 @@ test('an admin narrows the audit log to one area', async () => {
   await press('Groups', 'tab');
   await waitFor(() => expect(screen.queryByText('Organization created')).toBeNull());
   await screen.findByText('Store 12');
+});
+
+test('the audit log names a linked organization, and a reopened task only to those who read it', async () => {
+  const guest = await world.addOrganization('Sparkle');
+  await linkGroups(
+    org,
+    await org.addGroup('Cleaning', { kind: 'partner' }),
+    guest,
+    await guest.addGroup('Crew'),
+  );
+  const mia = await org.addPerson('Mia Member');
+  const max = await org.addPerson('Max Manager', { role: 'manager' });
+  for (const author of [org.admin, max]) {
+    const { id } = await author.post('/tasks', {
+      title: `By ${author.name}`,
+      audience: { userIds: [mia.id] },
+    });
+    await mia.post(`/tasks/${id}/done`, {});
+    await author.post(`/tasks/${id}/assignments/${mia.id}/reopen`, {});
+  }
+  await renderApp(org.admin, 'AuditLog');
+
+  await screen.findByText('By Ada Admin');
+  expect(screen.getAllByText('Mia Member')).toHaveLength(2);
+  expect(screen.getByText('Deleted, or not visible to you')).toBeOnTheScreen();
+  expect(screen.queryByText('By Max Manager')).toBeNull();
+  expect(screen.getAllByText('Sparkle')).toHaveLength(2);
 });
 
 test("in Arabic, an entry's date stands apart from a name in Latin letters", async () => {

@@ -19,5 +19,6 @@ export const auditEntry = record({
   actor: person.nullable(),
   targetId: uuid.nullable(),
   targetName: string.nullable(),
+  relatedName: string.nullable(),
   details: dictionary,
 });

@@ -87,6 +87,14 @@ describe('an archive from an older schema, restored and started', needsPostgres,
     assert.ok((await member.get('/tasks?state=overdue')).items.length);
   });
 
+  test('its audit entries for links and reopened tasks name what they concern', async () => {
+    const admin = await person('admin@retail.example');
+    for (const action of ['link.accepted', 'task.reopened']) {
+      const { items } = await admin.get(`/audit?area=${action.split('.')[0]}`);
+      assert.ok(items.find((entry) => entry.action === action).relatedName, action);
+    }
+  });
+
   test('`crewline operator` has handed the role over, and refused an unknown address', async () => {
     assert.deepEqual([named.code, unknown.code], [0, 1]);
     assert.match(unknown.output, /No account has the address/);

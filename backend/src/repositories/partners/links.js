@@ -40,7 +40,7 @@ export const findOffer = ({ db, now }, codeHash) =>
         where l.code_hash = ${codeHash} and l.status = 'offered' and least(l.code_expires_at, l.ends_at) > ${now}`,
   );
 
-export const describeLinks = ({ db }, orgId, { id, groupId, before, limit }) =>
+export const describeLinks = ({ db }, orgId, { ids, groupId, before, limit }) =>
   rowsOf(
     db,
     sql`select l.*, own.id as own_group_id, own.name as own_group_name, other.name as other_org_name, people.*
@@ -52,7 +52,7 @@ export const describeLinks = ({ db }, orgId, { id, groupId, before, limit }) =>
               count(*) filter (where not p.approved and not m.barred) as waiting_count
             from link_people p join memberships m using (org_id, user_id) where p.link_id = l.id) people
         where (l.org_id = ${orgId} or l.guest_org_id = ${orgId})
-          ${andIf(id, () => sql`l.id = ${id}`)} ${andIf(groupId, () => sql`own.id = ${groupId}`)}
+          ${andIf(ids, () => sql`l.id = ${anyOf(ids)}`)} ${andIf(groupId, () => sql`own.id = ${groupId}`)}
           ${andIf(before, ([key]) => sql`l.id < ${key}`)}
         order by l.id desc limit ${limit}`,
   );

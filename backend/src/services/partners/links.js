@@ -35,7 +35,11 @@ function present({ orgId, now }, link) {
 const describe = (ctx, filter) =>
   switchScope(ctx, null, (across) => describeLinks(across, ctx.orgId, filter));
 
-export const getLink = async (ctx, id) => present(ctx, found((await describe(ctx, { id, limit: 1 }))[0]));
+/** Those of these links that the organization is a side of. */
+export const findLinks = async (ctx, ids) =>
+  (await describe(ctx, { ids, limit: ids.length })).map((row) => present(ctx, row));
+
+export const getLink = async (ctx, id) => found((await findLinks(ctx, [id]))[0]);
 
 export async function listLinks(ctx, { groupId, cursor, limit }) {
   const rows = await describe(ctx, { groupId, before: readCursor(cursor, 'id'), limit: limit + 1 });

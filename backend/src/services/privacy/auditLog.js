@@ -2,14 +2,25 @@ import { csvDownload } from '#core/csv.js';
 import { allItems, readCursor, toPage } from '#core/paging.js';
 import { wordingForActor } from '#core/wording.js';
 import { listAuditEntries } from '#repositories/shared/audit.js';
+import { findLinks } from '../partners/links.js';
 import { audit } from '../shared/audit.js';
 
 const EXPORT_PAGE = 1000;
-const COLUMNS = ['time', 'actor', 'actorId', 'action', 'target', 'targetId', 'details'];
+const COLUMNS = ['time', 'actor', 'actorId', 'action', 'target', 'targetId', 'details', 'related'];
+
+/** A link goes by what its own screen shows: this side's group and, once it was accepted, the other organization. */
+async function nameLinks(ctx, entries) {
+  const ids = entries.filter(({ action }) => action.startsWith('link.')).map(({ targetId }) => targetId);
+  const links = new Map((await findLinks(ctx, ids)).map((link) => [link.id, link]));
+  return entries.map((entry) => {
+    const link = links.get(entry.targetId);
+    return link ? { ...entry, targetName: link.groupName, relatedName: link.otherOrgName } : entry;
+  });
+}
 
 export async function listAuditLog(ctx, { area, cursor, limit }) {
   const rows = await listAuditEntries(ctx, { area, before: readCursor(cursor, 'id'), limit: limit + 1 });
-  return toPage(rows, limit, (row) => [row.id]);
+  return toPage(await nameLinks(ctx, rows), limit, (row) => [row.id]);
 }
 
 export async function exportAuditLog({ actor, transact }) {
@@ -19,8 +30,10 @@ export async function exportAuditLog({ actor, transact }) {
     transact((ctx) => listAuditLog(ctx, { cursor, limit: EXPORT_PAGE }), { readOnly: true });
 
   async function* rows() {
-    for await (const { createdAt, actor: by, action, targetName, targetId, details } of allItems(page)) {
-      yield [createdAt, by?.displayName, by?.userId, action, targetName, targetId, JSON.stringify(details)];
+    for await (const entry of allItems(page)) {
+      const { createdAt, actor: by, action, targetName, targetId, relatedName } = entry;
+      const details = JSON.stringify(entry.details);
+      yield [createdAt, by?.displayName, by?.userId, action, targetName, targetId, details, relatedName];
     }
   }
   const header = COLUMNS.map((column) => t(`privacy:audit.${column}`));

@@ -13,6 +13,7 @@ import { formatDateTime } from '@/i18n/format';
 import { personName } from '@/i18n/people';
 
 const AREAS = ['member', 'invite', 'group', 'link'];
+const ABOUT_TITLED_ITEM = /^(task|article|form)\./;
 
 /** Each is a text of its own, so that a name in another script cannot reorder the line. */
 function Facts({ facts, variant }) {
@@ -27,16 +28,20 @@ function Facts({ facts, variant }) {
   );
 }
 
-function Entry({ entry: { action, actor, targetName, details, createdAt } }) {
+function Entry({ entry: { action, actor, targetName, relatedName, details, createdAt } }) {
   const { t } = useTranslation('privacy');
   const facts = [
     targetName,
+    relatedName,
     details.role && t(`common:roles.${details.role}`),
     details.status && t(`admin:status.${details.status}`),
   ].filter(Boolean);
   return (
     <Card flush className="gap-1 p-3">
       <Text variant="strong">{t(`audit.actions.${action}`)}</Text>
+      {targetName === null && ABOUT_TITLED_ITEM.test(action) && (
+        <Text tone="muted">{t('audit.hiddenItem')}</Text>
+      )}
       {facts.length > 0 && <Facts facts={facts} />}
       <Facts
         variant="secondary"
