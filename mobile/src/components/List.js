@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { startTransition, useState } from 'react';
+import { startTransition, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { layout } from '@/theme/tokens';
 
@@ -15,6 +15,16 @@ const keyOf = (item) => item.id ?? item.userId;
 // FlashList's own defaults, but for a browser's low rows, where 500 would mount twice as many as are in view.
 const drawDistanceFor = (dense) => (Platform.OS === 'web' && !dense ? 500 : 250);
 
+/** A row's size arrives late. FlashList throws if it comes under an index that a shrinking list has lost meanwhile. */
+function Cell({ onLayout, ...props }) {
+  const reportSize = useRef(null);
+  useLayoutEffect(() => {
+    reportSize.current = onLayout;
+    return () => void (reportSize.current = null);
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => reportSize.current?.(event)} />;
+}
+
 /** A FlashList with the page's gutters. Rows are recycled, so they must not keep state of their own. */
 export function List({ dense, ...props }) {
   // The rows in view are painted first, and those beyond the edge follow.
@@ -25,6 +35,7 @@ export function List({ dense, ...props }) {
       onLoad={() => startTransition(() => setDrawDistance(drawDistanceFor(dense)))}
       overrideProps={BATCHES}
       keyExtractor={keyOf}
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={dense ? SmallGap : Gap}
       contentContainerStyle={PADDING}
       keyboardShouldPersistTaps="handled"

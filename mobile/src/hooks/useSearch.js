@@ -3,12 +3,12 @@ import { useEffect, useState } from 'react';
 const PAUSE_MS = 250;
 
 /** A search field's `props`, and its text as `q` once typing has paused. */
-export function useSearch() {
+export function useSearch(pauseMs = PAUSE_MS) {
   const [value, onChange] = useState('');
   const [q, setQ] = useState('');
   useEffect(() => {
-    const timer = setTimeout(() => setQ(value.trim()), value ? PAUSE_MS : 0);
+    const timer = setTimeout(() => setQ(value.trim()), value ? pauseMs : 0);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [value, pauseMs]);
   return { q: q || undefined, props: { value, onChange } };
 }

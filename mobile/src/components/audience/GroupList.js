@@ -1,9 +1,13 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTreeRows } from '@/hooks/useGroupTree';
+import { useSearch } from '@/hooks/useSearch';
 import { SearchField } from '../fields/SearchField';
 import { QueryList } from '../query/QueryList';
 import { TreeRow } from './TreeRow';
+
+// Long enough for a letter to be painted before its matches are drawn.
+const SEARCH_PAUSE_MS = 30;
 
 const Rows = memo(function Rows({ search, query, tree, renderGroup, header, empty }) {
   const { t } = useTranslation('audience');
@@ -32,13 +36,11 @@ const Rows = memo(function Rows({ search, query, tree, renderGroup, header, empt
 /** The group tree under a search field. `renderGroup(group, description)` draws a row; `header` gives way to a search. */
 export function GroupList(props) {
   const { t } = useTranslation('audience');
-  const [typed, setTyped] = useState('');
-  // A letter shows at once, and its matches follow.
-  const search = useDeferredValue(typed.trim());
+  const search = useSearch(SEARCH_PAUSE_MS);
   return (
     <>
-      <SearchField label={t('searchGroups')} value={typed} onChange={setTyped} className="px-4 pb-2" />
-      <Rows {...props} search={search} />
+      <SearchField label={t('searchGroups')} {...search.props} className="px-4 pb-2" />
+      <Rows {...props} search={search.q ?? ''} />
     </>
   );
 }
