@@ -8,6 +8,7 @@ import {
 import { useCallback, useMemo } from 'react';
 
 import { queryKeyOf } from './cache/keys';
+import './cache/withdrawals';
 import { apiFor } from './client';
 import { useScope } from './scope';
 
