@@ -24,11 +24,14 @@ export const ownsItem = (actor, item) => ownersOf(item).some((id) => actor.princ
 /** An owner who is no longer a manager can still read the item, but no longer runs it. */
 export const managesItem = (actor, item) => isManager(actor.role) && ownsItem(actor, item);
 
-/** Those of these people who can be given an item to run: the active managers. */
+const mayRunItems = ({ role, active }) => active && isManager(role);
+
+/** An admin may take over the items of a member who can no longer run them. */
+export const mayBeTakenOver = ({ role, status }) => !mayRunItems({ role, active: status === 'active' });
+
+/** Those of these people who can be given an item to run. */
 export const eligibleOwners = async (ctx, userIds) =>
-  (await findStandings(ctx, userIds))
-    .filter(({ role, active }) => active && isManager(role))
-    .map(({ userId }) => userId);
+  (await findStandings(ctx, userIds)).filter(mayRunItems).map(({ userId }) => userId);
 
 export const seesAudience = (actor, item) => !isPartner(actor.role) && ownsItem(actor, item);
 

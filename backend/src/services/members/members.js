@@ -1,7 +1,8 @@
-import { isAdmin, isManager, isPartner } from '#domain/roles.js';
+import { isAdmin, isPartner } from '#domain/roles.js';
 import { found, Refusal } from '#core/errors.js';
 import { readCursor, toPage } from '#core/paging.js';
 import { ADMINS } from '#policies/actors.js';
+import { mayBeTakenOver } from '#policies/items.js';
 import { answersForItems, transferItems } from '#repositories/items/items.js';
 import { placeInGroups } from '#repositories/members/groupMembers.js';
 import { findGroups } from '#repositories/members/groups.js';
@@ -30,12 +31,10 @@ export async function listMembers(ctx, { cursor, limit, ...filters }) {
   return toPage(rows, limit, (row) => [row.sortName, row.key], presentMember);
 }
 
-const runsItems = ({ role, status }) => isManager(role) && status === 'active';
-
 /** `hasItemsToTakeOver` tells of items that nobody runs any more, and whose schedules wait. */
 export async function getMember(ctx, userId) {
   const member = presentMember(found(await findMember(ctx, userId)));
-  return { ...member, hasItemsToTakeOver: !runsItems(member) && (await answersForItems(ctx, userId)) };
+  return { ...member, hasItemsToTakeOver: mayBeTakenOver(member) && (await answersForItems(ctx, userId)) };
 }
 
 const isActiveAdmin = ({ role, status }) => isAdmin(role) && status === 'active';
@@ -92,7 +91,7 @@ export async function changeMember(ctx, userId, changes) {
 }
 
 export async function takeOverItems(ctx, userId) {
-  if (runsItems(await getMember(ctx, userId))) throw new Refusal('MEMBER_STILL_ACTIVE');
+  if (!mayBeTakenOver(await getMember(ctx, userId))) throw new Refusal('MEMBER_STILL_ACTIVE');
   const itemIds = await transferItems(ctx, { from: userId, to: ctx.actor.userId });
   await audit(ctx, 'member.itemsTakenOver', userId, { count: itemIds.length });
   await callHooks(ctx, 'itemsTakenOver', itemIds);
