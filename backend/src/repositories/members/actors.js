@@ -19,6 +19,13 @@ export const findActiveMembership = ({ db, orgId, now }, userId) =>
 export const findActiveMemberships = ({ db, orgId, now }, userIds) =>
   rowsOf(db, sql`${activeMemberships(anyOf(userIds), now)} and m.org_id = ${orgId}`);
 
+const SESSION_USER = sql`s.user_id`;
+const ANYWHERE = sql``;
+
+/** Joins the sign-in `s` to each active `membership` of its person, or to one row of nulls. */
+const joinMemberships = (now, narrowing = ANYWHERE) =>
+  sql`left join lateral (${activeMemberships(SESSION_USER, now)} ${narrowing} offset 0) membership on true`;
+
 /**
  * For each sign-in, in their order: nothing if it has ended, and a row without a role if it has no access to the
  * organization. Behind a subquery the planner cannot see the array, so it keeps one plan for any length.
@@ -28,7 +35,7 @@ export async function findSessionMemberships({ db, orgId, now }, sessionIds) {
     db,
     sql`select s.id as session_id, membership.* from unnest((select ${sessionIds}::uuid[])) asked,
           lateral (select id, user_id from sessions where id = asked offset 0) s
-        left join lateral (${activeMemberships(sql`s.user_id`, now)} and m.org_id = ${orgId} offset 0) membership on true`,
+        ${joinMemberships(now, sql`and m.org_id = ${orgId}`)}`,
   );
   return sessionIds.map((id) => rows.find(({ sessionId }) => sessionId === id));
 }
@@ -46,6 +53,6 @@ export const listSessionMemberships = ({ db, now }, sessionIds) =>
     db,
     sql`select s.id as session_id, u.language as user_language, membership.*
         from sessions s join users u on u.id = s.user_id
-        left join lateral (${activeMemberships(sql`s.user_id`, now)} offset 0) membership on true
+        ${joinMemberships(now)}
         where s.id = ${anyOf(sessionIds)}`,
   );
