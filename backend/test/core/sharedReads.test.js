@@ -86,3 +86,17 @@ it('retries the reads behind a failed one, also when their statement is new to t
   const failing = [admin, ({ db }) => sql`select 1 / 0`.execute(db)];
   assert.deepEqual(await readTogether([failing, sound, sound]), ['22012', 7, 7]);
 });
+
+it('runs a search alone, since it could hold up the others, and only where the route has one', async (t) => {
+  const { admin } = await server.addOrganization();
+  const { mock } = t.mock.method(runtime, 'readShared');
+  async function isShared(path) {
+    mock.resetCalls();
+    await admin.get(path);
+    return mock.callCount() > 0;
+  }
+  assert.equal(await isShared('/news'), true);
+  assert.equal(await isShared('/news?q=hours'), false);
+  assert.equal(await isShared('/posts?q=hours'), true);
+  assert.equal(await isShared('/groups'), false);
+});

@@ -18,7 +18,8 @@ export const API_PREFIX = '/api/v1';
  * - `query`, `body`, `returns`: yup schemas. `accepts` and `produces` name media types other than JSON.
  * - `run(ctx, { params, query, body, device, request, reply })`, in one transaction, read-only for a GET unless
  *   `readOnly` says otherwise. With `transaction: false`, for slow work, `ctx` has `transact(work)` in place of `db`.
- * - `shared`: the option of `asCaller`, for the busiest lists.
+ * - `shared`: the option of `asCaller`, for the busiest lists. A slow read holds up those that it shares a transaction
+ *   with, so a route with a search gives a function of the raw query in place of `true`.
  */
 export async function loadRoutes() {
   return (await collectFolder(new URL('endpoints/', import.meta.url))).map((definition) => {
@@ -55,8 +56,7 @@ async function runRoute(runtime, route, request, reply) {
   const transact = (work, options) => asCaller(runtime, request.caller, route.access, work, options);
   if (route.transaction) {
     const { readOnly } = route;
-    // A search can take long, and would hold up those that it shares a transaction with.
-    const shared = route.shared && !request.query.q;
+    const shared = typeof route.shared === 'function' ? route.shared(request.query) : route.shared;
     return transact((ctx) => route.run(ctx, readCall(route, request, reply)), { readOnly, shared });
   }
   const who = ({ orgId, actor, user }) => ({ orgId, actor, user });

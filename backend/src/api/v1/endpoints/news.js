@@ -11,7 +11,7 @@ export default [
     summary:
       "Articles without bodies, in the reader's language: those to acknowledge, the pinned, then the rest",
     access: 'member',
-    shared: true,
+    shared: ({ q: search }) => !search,
     query: articlesQuery,
     returns: page(articleCard),
     run: (ctx, { query }) => listArticles(ctx, query),
