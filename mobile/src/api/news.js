@@ -1,5 +1,6 @@
 import { cacheOf } from './cache/edits';
 import { queryClient } from './cache/queryClient';
+import { holderResource } from './fileCopies/holders';
 import { sendFile } from './files';
 import { enqueue } from './outbox';
 import { recordQuery, useOrgList, useOrgMutation, useOrgQuery } from './resource';
@@ -9,14 +10,16 @@ const kind = 'article';
 const refresh = [kind];
 const PREFETCH_FRESH_MS = 10 * 60_000;
 
-const resourceOf = (id, part = '') => ({ kind, id, path: `/news/${id}${part}` });
+const resourceOf = (id, part) => ({ kind, id, path: `/news/${id}${part}` });
 
 export const useArticles = (params, options) => useOrgList({ kind, path: '/news', params, ...options });
 
-export const useArticle = (id, options) => useOrgQuery({ ...resourceOf(id), ...options });
+export const useArticle = (id, options) => useOrgQuery({ ...holderResource(kind, id), ...options });
 
 export const prefetchArticle = ({ userId, orgId }, id) =>
-  queryClient.prefetchQuery(recordQuery(userId, orgId, { ...resourceOf(id), staleTime: PREFETCH_FRESH_MS }));
+  queryClient.prefetchQuery(
+    recordQuery(userId, orgId, { ...holderResource(kind, id), staleTime: PREFETCH_FRESH_MS }),
+  );
 
 /** Shows at once, and reaches the server whenever there is a connection. */
 export function markArticleRead({ id, orgId }) {

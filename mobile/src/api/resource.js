@@ -30,7 +30,7 @@ export const recordQuery = (userId, orgId, { request, ...resource }) =>
   queryOptions({
     queryFn: ({ signal }) =>
       request
-        ? request(apiFor(orgId))
+        ? request(apiFor(orgId), { signal })
         : apiFor(orgId).get(resource.path, { params: resource.params, signal }),
     ...sharedOptions(userId, orgId, resource),
   });

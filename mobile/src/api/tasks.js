@@ -1,6 +1,7 @@
 import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { holderResource } from './fileCopies/holders';
 import { recordQuery, useOrgList, useOrgMutation, useOrgQuery } from './resource';
 import { useScope } from './scope';
 
@@ -11,7 +12,7 @@ const partOf = (id, path = '', params) => ({ kind: 'task', id, path: `/tasks/${i
 /** `params` is `{ state }` for the person's own assignments, or `{ owned }`. */
 export const useTasks = (params) => useOrgList({ kind: 'task', path: '/tasks', params });
 
-export const useTask = (id) => useOrgQuery(partOf(id));
+export const useTask = (id) => useOrgQuery(holderResource('task', id));
 
 /** Always fetched afresh, so that nobody edits what a co-owner has changed since. */
 export const useTaskToEdit = (id) =>
@@ -27,7 +28,7 @@ export function usePrefetchedTasks(tasks) {
   const { userId, orgId } = useScope();
   useEffect(() => {
     for (const task of tasks.slice(0, PREFETCHED)) {
-      const query = recordQuery(userId, orgId, partOf(task.id));
+      const query = recordQuery(userId, orgId, holderResource('task', task.id));
       const saved = queryClient.getQueryData(query.queryKey);
       if (!saved || standingOf(saved) !== standingOf(task)) queryClient.prefetchQuery(query);
     }

@@ -4,7 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { useDownload } from '@/api/files';
+import { useOpenAttachment } from '@/api/fileCopies';
+import { useFileHolder } from '@/context/FileHolderContext';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -57,7 +58,7 @@ function PictureGrid({ pictures }) {
 
 function DownloadRow({ file }) {
   const { t } = useTranslation('files');
-  const download = useDownload();
+  const download = useOpenAttachment(useFileHolder());
   if (!file.url) return <FileRow file={file} />;
   return (
     <FileRow

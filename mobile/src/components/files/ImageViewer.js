@@ -6,7 +6,8 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useDownload } from '@/api/files';
+import { useOpenAttachment } from '@/api/fileCopies';
+import { useFileHolder } from '@/context/FileHolderContext';
 import { IconButton } from '../IconButton';
 import { FullScreenLayer } from '../overlay/FullScreenLayer';
 import { Text } from '../Text';
@@ -28,7 +29,7 @@ function Picture({ file, zoomed }) {
       <ScrollView horizontal>
         <View style={size}>
           <AuthorizedImage file={file} contentFit="contain" />
-          {file.url && <AuthorizedImage url={file.url} label={file.name} contentFit="contain" />}
+          {file.url && <AuthorizedImage full file={file} label={file.name} contentFit="contain" />}
         </View>
       </ScrollView>
     </ScrollView>
@@ -40,7 +41,7 @@ export function ImageViewer({ pictures, start = 0, onClose }) {
   const { t } = useTranslation('files');
   const [index, setIndex] = useState(start);
   const [zoomed, setZoomed] = useState(false);
-  const download = useDownload();
+  const download = useOpenAttachment(useFileHolder());
   const file = pictures[index] ?? pictures[0];
   const step = (by) => setIndex((index + by + pictures.length) % pictures.length);
 

@@ -16,6 +16,7 @@ import { DetailScreen } from '@/components/screen/DetailScreen';
 import { QueryScreen } from '@/components/screen/QueryScreen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { FileHolder } from '@/context/FileHolderContext';
 import { useOrganizationLine } from '@/hooks/useOrganizationLine';
 import { formatDateTime } from '@/i18n/format';
 import { AcknowledgeButton, AcknowledgedNote } from './components/Acknowledgement';
@@ -63,7 +64,7 @@ function Article({ article }) {
       {cover && (
         <View style={COVER} className="overflow-hidden rounded-card bg-input">
           <AuthorizedImage file={cover} />
-          <AuthorizedImage url={cover.url} />
+          <AuthorizedImage full file={cover} />
         </View>
       )}
       <ArticlePills article={{ ...article, unread: false }} />
@@ -90,7 +91,11 @@ function Article({ article }) {
 export default function ArticleScreen({ route }) {
   return (
     <QueryScreen query={useArticle(route.params.id)}>
-      {(article) => <Article article={article} />}
+      {(article) => (
+        <FileHolder kind="article" id={article.id}>
+          <Article article={article} />
+        </FileHolder>
+      )}
     </QueryScreen>
   );
 }

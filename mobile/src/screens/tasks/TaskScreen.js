@@ -11,6 +11,7 @@ import { DetailScreen } from '@/components/screen/DetailScreen';
 import { QueryScreen } from '@/components/screen/QueryScreen';
 import { Text } from '@/components/Text';
 import { LanguageNote } from '@/components/translations/LanguageNote';
+import { FileHolder } from '@/context/FileHolderContext';
 import { useOnline } from '@/hooks/useOnline';
 import { useOrganizationLine } from '@/hooks/useOrganizationLine';
 import { formatRelative } from '@/i18n/format';
@@ -40,7 +41,9 @@ const Summary = memo(function Summary({ task, state }) {
           {task.description}
         </Text>
       ) : null}
-      <AttachmentList attachments={task.attachments} />
+      <FileHolder kind="task" id={task.id}>
+        <AttachmentList attachments={task.attachments} />
+      </FileHolder>
       <PersonRow person={task.author} size={32} detail={task.sentAt && formatRelative(task.sentAt)} />
     </Card>
   );

@@ -5,8 +5,8 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDocumentCopy } from '@/api/documents';
 import { showFailure } from '@/api/failures';
+import { saveCopy, useFileCopy } from '@/api/fileCopies';
 import { EmptyState } from '@/components/EmptyState';
 import { AuthorizedImage } from '@/components/files/AuthorizedImage';
 import { isPicture } from '@/components/files/FileRow';
@@ -15,8 +15,6 @@ import { QueryFallback } from '@/components/query/QueryFallback';
 import { ShimmerCards } from '@/components/query/Shimmer';
 import { DetailScreen } from '@/components/screen/DetailScreen';
 import { formatDate } from '@/i18n/format';
-import { keptBytes } from '@/platform/files/kept';
-import { saveDownload } from '@/platform/files/transfer';
 import { PdfViewer } from '@/platform/pdf/PdfViewer';
 import { DocumentMenu } from './DocumentMenu';
 
@@ -27,8 +25,8 @@ const Padded = ({ children }) => <View className="flex-1 px-4">{children}</View>
 /** Shows PDFs and pictures from the device's copy, and hands anything else to another app. */
 export function Reader({ document }) {
   const { t } = useTranslation('documents');
-  const { title, file, updatedAt } = document;
-  const query = useDocumentCopy(document);
+  const { id, title, file, updatedAt } = document;
+  const query = useFileCopy({ kind: 'document', id }, file);
   const [zoomed, setZoomed] = useState(false);
   const [isBroken, setIsBroken] = useState(false);
   const copy = query.data;
@@ -37,10 +35,7 @@ export function Reader({ document }) {
   const download = copy && {
     label: t('files:download'),
     icon: Download,
-    onPress: () =>
-      keptBytes(copy.keptKey)
-        .then((bytes) => saveDownload({ name: file.name, bytes }))
-        .catch(showFailure),
+    onPress: () => saveCopy(copy, file.name).catch(showFailure),
   };
 
   function content() {

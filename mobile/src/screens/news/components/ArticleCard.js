@@ -9,6 +9,7 @@ import { AuthorizedImage } from '@/components/files/AuthorizedImage';
 import { IconText } from '@/components/IconText';
 import { ProgressBar } from '@/components/progress/ProgressBar';
 import { Text } from '@/components/Text';
+import { FileHolder } from '@/context/FileHolderContext';
 import { useOpenItemId } from '@/context/OpenItemContext';
 import { useReadsOriginal } from '@/hooks/useReaderLanguage';
 import { formatName, formatNumber, formatRelative, languageName } from '@/i18n/format';
@@ -42,7 +43,9 @@ export function ArticleCard({ article }) {
     <Card flush selected={useOpenItemId() === id} onPress={open}>
       {cover && (
         <View style={COVER} className="bg-input">
-          <AuthorizedImage file={cover} />
+          <FileHolder kind="article" id={id}>
+            <AuthorizedImage file={cover} />
+          </FileHolder>
         </View>
       )}
       <View className="gap-2 p-4">

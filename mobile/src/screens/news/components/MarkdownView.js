@@ -28,7 +28,7 @@ function Picture({ src, alt }) {
         style={shape}
         className="w-full overflow-hidden rounded-input bg-input"
       >
-        <AuthorizedImage url={src} contentFit="contain" />
+        <AuthorizedImage full file={file} contentFit="contain" />
       </Touchable>
       {open && <ImageViewer pictures={[file]} onClose={() => setOpen(false)} />}
     </>
