@@ -7,7 +7,7 @@ import { PASSWORD } from '#testing/world.js';
 import { setLanguage } from '@/i18n';
 import { formatDateTime } from '@/i18n/format';
 
-import { fill, press, renderApp, renderSignedOut, world } from './support/app';
+import { fill, press, renderApp, renderSignedOut, setOnline, world } from './support/app';
 
 let org;
 beforeEach(async () => {
@@ -35,6 +35,10 @@ test('a member exports their data, ends another sign-in, and deletes their accou
 
   await press('Delete my account');
   await fill('Current password', 'not my password');
+  await setOnline(false);
+  await screen.findByText('You are offline. Deleting your account needs a connection.');
+  await setOnline(true);
+  expect(screen.queryByText(/^You are offline/)).toBeNull();
   await press('Delete for good');
   await screen.findByText('That is not your current password.');
   await fill('Current password', PASSWORD);

@@ -6,6 +6,7 @@ import { signOut } from '@/api/session';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { PasswordField } from '@/components/fields/PasswordField';
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { DetailScreen } from '@/components/screen/DetailScreen';
 import { Text } from '@/components/Text';
 import { useUser } from '@/hooks/useSession';
@@ -34,13 +35,16 @@ export default function DeleteAccountScreen() {
       title={t('deletion.action')}
       subtitle={email}
       footer={
-        <Button
-          size="large"
-          variant="danger"
-          label={t('deletion.confirm')}
-          busy={deletion.isPending}
-          onPress={submit}
-        />
+        <>
+          <OfflineBanner message={t('deletion.offline')} />
+          <Button
+            size="large"
+            variant="danger"
+            label={t('deletion.confirm')}
+            busy={deletion.isPending}
+            onPress={submit}
+          />
+        </>
       }
     >
       <Banner tone="danger" message={t('deletion.warning')} />
