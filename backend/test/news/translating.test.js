@@ -69,6 +69,32 @@ test("one request drafts what is missing, labels it, and never replaces a person
   assert.equal((await readers.de.get(path)).body, 'Von Hand');
 });
 
+test('a late acknowledgement is refused if its record would name a text that the reader never had', async () => {
+  const path = await publish({ requiresAck: true, translations: { de: { title: 'Sicherheit' } } });
+  await editor.post(`${path}/machine-drafts`);
+  const acknowledge = (language, seen) =>
+    readers[language].post(`${path}/ack`, { revision: 1, language, sourceRevision: 1, ...seen });
+  const changed = { code: 'ARTICLE_CHANGED' };
+
+  await editor.put(`${path}/translations/pl`, { title: 'BHP' });
+  await assert.rejects(acknowledge('pl', { machine: true }), changed);
+  await editor.delete(`${path}/translations/de`);
+  await assert.rejects(acknowledge('de', { machine: false }), changed);
+
+  await editor.patch(path, { title: 'Safety first' });
+  await editor.put(`${path}/translations/pl`, { title: 'Najpierw BHP' });
+  await assert.rejects(acknowledge('pl', { machine: false, revision: 2 }), changed);
+  await acknowledge('pl', { machine: false });
+  // A repeat after a lost reply is not refused.
+  await editor.delete(`${path}/translations/pl`);
+  await acknowledge('pl', { machine: false });
+  const { items } = await editor.get(`${path}/acknowledgements`);
+  assert.deepEqual(
+    items.map(({ revision, language }) => [revision, language]),
+    [[1, 'pl']],
+  );
+});
+
 test("plain texts are drafted in order, within the engine's limits", async () => {
   const long = 'Check the fridge. Then write down what it shows, and sign. Call us if it is too warm.';
   const texts = ['One', '', long, 'Two', 'Three', 'One'];

@@ -62,8 +62,13 @@ export const articleChangesSchema = yup.object({
   material: yup.boolean(),
 });
 
-/** What the reader had before them. By default: the current revision, in their language. */
+/**
+ * What the reader had before them. By default: the current revision, in their language.
+ * `machine`, with a translation's `sourceRevision`, insists on that very text.
+ */
 export const acknowledgementSchema = yup.object({
   revision: counter(),
   language: languageTag(),
+  machine: yup.boolean(),
+  sourceRevision: counter(),
 });

@@ -68,6 +68,10 @@ async function recordRead(ctx, item) {
 
 export const markRead = async (ctx, id) => recordRead(ctx, await loadItem(ctx, 'article', id));
 
+/** Translations change without a new revision, and a record must not name a text that its reader never had. */
+const misstates = (text, seen) =>
+  seen.machine !== undefined && Object.keys(text).some((fact) => (seen[fact] ?? text[fact]) !== text[fact]);
+
 export async function acknowledge(ctx, id, seen) {
   // The lock keeps a material edit from slipping in between the check and the record.
   const article = await loadArticle(ctx, id, { lock: 'share' });
@@ -84,9 +88,12 @@ export async function acknowledge(ctx, id, seen) {
     texts,
     seen.language ?? ctx.actor.language,
   );
-  const record = { articleId: id, ackRevision, revision, language, machine };
+  const text = { language, machine, sourceRevision: Math.min(sourceRevision, revision) };
+  if (misstates(text, seen) && !(await findStanding(ctx, id)).acknowledgedAt)
+    throw new Refusal('ARTICLE_CHANGED');
+
   await recordRead(ctx, article);
-  if (await insertAcknowledgement(ctx, { ...record, sourceRevision: Math.min(sourceRevision, revision) })) {
+  if (await insertAcknowledgement(ctx, { articleId: id, ackRevision, revision, ...text })) {
     await count(ctx, article, 'acknowledged');
   }
 }
