@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { picture } from '#testing/pictures.js';
-import { openTab, press, see, setOnline, test, useApp } from './support/index.js';
+import { assertAccessible, openTab, press, see, seeNo, setOnline, test, useApp } from './support/index.js';
 
 const { server, open } = await useApp();
 
@@ -40,6 +40,7 @@ const keptFileCount = (page) =>
 
 test('opened pictures and attachments open after a start without network, until their reader signs out', async () => {
   const org = await server.addOrganization();
+  const mia = await org.addPerson('Mia Member');
   const upload = (name, content) => org.admin.upload(name, content);
   const task = await org.admin.post('/tasks', {
     title: 'Build the display',
@@ -58,7 +59,7 @@ test('opened pictures and attachments open after a start without network, until 
     attachments: [await upload('rules.txt', 'Never guess.')],
   });
   const [taskPath, articlePath] = [`/tasks/${task.id}`, `/news/${article.id}`];
-  const page = await open(await org.addPerson('Mia Member'), { path: taskPath, serviceWorkers: 'allow' });
+  const page = await open(mia, { path: taskPath, serviceWorkers: 'allow' });
 
   async function openTaskFiles() {
     await seePicture(page, THUMBNAIL_WIDTH);
@@ -91,4 +92,40 @@ test('opened pictures and attachments open after a start without network, until 
   await see(page, 'E-mail me a sign-in link');
   await page.waitForFunction(() => !JSON.stringify(localStorage).includes('keptKey'));
   assert.equal(await keptFileCount(page), 0);
+});
+
+test('in Arabic, a confirmation waits offline, is refused after a material edit, and is given again', async () => {
+  const org = await server.addOrganization();
+  const wording = (body, arabic) => ({
+    body,
+    translations: { ar: { title: 'مسببات الحساسية', body: arabic } },
+  });
+  const { id } = await publish(org, {
+    title: 'Allergens',
+    requiresAck: true,
+    ...wording('Never guess.', 'لا تخمّن.'),
+  });
+  const records = async () => (await org.admin.get(`/news/${id}/acknowledgements`)).items;
+  const page = await open(await org.addPerson('Layla'), { path: `/news/${id}`, language: 'ar' });
+  await see(page, 'قرأت وفهمت');
+
+  await setOnline(page, false);
+  await press(page, 'قرأت وفهمت');
+  await see(page, /^تأكيدك بانتظار الإرسال/);
+  await seeNo(page, 'تم التأكيد');
+  await assertAccessible(page);
+
+  await org.admin.patch(`/news/${id}`, { material: true, ...wording('Ask the chef.', 'اسأل الطاهي.') });
+  await setOnline(page, true);
+  await see(page, /^لم يُسجَّل تأكيدك.*تغيّر المقال/);
+  await see(page, 'اسأل الطاهي.');
+  assert.deepEqual(await records(), []);
+
+  await press(page, 'قرأت وفهمت');
+  await see(page, /^أكّدت ذلك/);
+  await seeNo(page, /^لم يُسجَّل تأكيدك/);
+  assert.deepEqual(
+    (await records()).map(({ revision, language }) => [revision, language]),
+    [[2, 'ar']],
+  );
 });

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { insertLink, toggleMark, togglePrefix } from '@/screens/news/components/markdownEdits';
+import { hideToast } from '@/utils/toast';
 import { fill, goTo, press, renderApp, restartApp, setOnline, world } from './support/app';
 
 test('a reader opens a policy in the original, which marks it read, and confirms it', async () => {
@@ -24,6 +25,52 @@ test('a reader opens a policy in the original, which marks it read, and confirms
   await screen.findByText(/^You confirmed this/);
   const { items } = await org.admin.get(`/news/${id}/acknowledgements`);
   expect(items).toMatchObject([{ language: 'de', revision: 1 }]);
+});
+
+async function confirmOffline() {
+  const org = await world.addOrganization();
+  const { id } = await org.admin.post('/news', {
+    title: 'Policy',
+    translations: { de: { title: 'Richtlinie' } },
+    requiresAck: true,
+    status: 'published',
+    audience: { allOrg: true },
+  });
+  await renderApp(await org.addPerson('Mia Member'), 'Article', { id });
+  await press('German', 'tab');
+  await setOnline(false);
+  await press('I have read and understood');
+  await screen.findByText(/^Your confirmation is waiting to be sent/);
+  return { org, id };
+}
+
+test('a confirmation made offline survives a restart, and records the revision and language that were seen', async () => {
+  const { org, id } = await confirmOffline();
+  await org.admin.patch(`/news/${id}`, { body: 'A small addition' });
+  await restartApp();
+  await goTo('Article', { id });
+  await screen.findByText(/^Your confirmation is waiting to be sent/);
+  expect(screen.queryByText(/^(You confirmed|Confirmed)/)).toBeNull();
+
+  // The signal lasts for the confirmation, but not for a refetch.
+  await org.disturb({ mode: 'fail', method: 'GET', path: '/news' });
+  await setOnline(true);
+  await screen.findByText(/^You confirmed this/);
+  await org.calm();
+  const { items } = await org.admin.get(`/news/${id}/acknowledgements`);
+  expect(items).toMatchObject([{ language: 'de', revision: 1 }]);
+});
+
+test('a confirmation that is no longer asked for shows the reason, and can be dismissed', async () => {
+  const { org, id } = await confirmOffline();
+  await org.admin.patch(`/news/${id}`, { requiresAck: false });
+  await setOnline(true);
+  const refusal = 'Your confirmation was not recorded. No confirmation is asked for here.';
+  await screen.findByText(refusal);
+  await waitFor(() => expect(screen.queryAllByText('I have read and understood').length).toBe(0));
+  await act(async () => hideToast());
+  await press('Close');
+  await waitFor(() => expect(screen.queryAllByText(refusal).length).toBe(0));
 });
 
 test('a pinned article stands above a newer one', async () => {

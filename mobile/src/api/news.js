@@ -28,14 +28,24 @@ export function markArticleRead({ id, orgId }) {
   return enqueue({ id: `read/${id}`, orgId, silent: true, steps, refresh });
 }
 
-/** `mutate({ revision, language })`. It is evidence, so it shows as given only once the server has it. */
-export const useAcknowledge = (id) =>
-  useOrgMutation({
-    request: (api, seen) => api.post(`/news/${id}/ack`, seen),
-    onSuccess: (_result, _seen, cache) =>
-      cache.patch(kind, id, { awaitsAck: false, acknowledgedAt: new Date().toJSON() }),
+/** One entry in the outbox for each article, so that a new acknowledgement replaces a refused one. */
+export const acknowledgementIdOf = (article) => `ack/${article.id}`;
+
+/** Names the text that is on screen in `language`, since the article may change before this arrives. */
+export function queueAcknowledgement(article, language) {
+  const { id, orgId, revision, title, translations } = article;
+  const { machine = false, sourceRevision } = translations[language] ?? {};
+  return enqueue({
+    id: acknowledgementIdOf(article),
+    orgId,
+    label: title,
+    item: { kind, id },
+    steps: [
+      { type: 'acknowledgement', articleId: id, seen: { revision, language, machine, sourceRevision } },
+    ],
     refresh,
   });
+}
 
 export const useChangeArticle = (id) =>
   useOrgMutation({

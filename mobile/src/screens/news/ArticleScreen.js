@@ -19,11 +19,16 @@ import { Text } from '@/components/Text';
 import { FileHolder } from '@/context/FileHolderContext';
 import { useOrganizationLine } from '@/hooks/useOrganizationLine';
 import { formatDateTime } from '@/i18n/format';
-import { AcknowledgeButton, AcknowledgedNote } from './components/Acknowledgement';
+import {
+  AcknowledgedNote,
+  AcknowledgementFooter,
+  needsAcknowledgementFooter,
+} from './components/Acknowledgement';
 import { ArticleBody } from './components/ArticleBody';
 import { ArticleActions, ReachRow } from './components/ArticleManagement';
 import { ArticlePills } from './components/ArticlePills';
 import { LanguageBar } from './components/LanguageBar';
+import { useAcknowledgement } from './hooks/useAcknowledgement';
 
 const COVER = { aspectRatio: 2.4 };
 
@@ -51,6 +56,7 @@ function Article({ article }) {
   const language = chosen in texts ? chosen : article.shownLanguage;
   const { title, body } = texts[language];
   const { cover, attachments, publishedAt, revision } = article;
+  const acknowledgement = useAcknowledgement(article);
   useMarkRead(article);
 
   const dates = publishedAt && [formatDateTime(publishedAt), revision > 1 && t('revision', { revision })];
@@ -58,7 +64,11 @@ function Article({ article }) {
     <DetailScreen
       subtitle={useOrganizationLine()}
       actions={article.canManage && <ArticleActions article={article} />}
-      footer={article.awaitsAck && <AcknowledgeButton article={article} language={language} />}
+      footer={
+        needsAcknowledgementFooter(acknowledgement) && (
+          <AcknowledgementFooter article={article} language={language} acknowledgement={acknowledgement} />
+        )
+      }
     >
       <OfflineBanner message={t('common:offlineCached')} />
       {cover && (
