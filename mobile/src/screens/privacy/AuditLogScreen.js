@@ -32,7 +32,6 @@ function Entry({ entry: { action, actor, targetName, relatedName, details, creat
   const { t } = useTranslation('privacy');
   const facts = [
     targetName,
-    relatedName,
     details.role && t(`common:roles.${details.role}`),
     details.status && t(`admin:status.${details.status}`),
   ].filter(Boolean);
@@ -43,6 +42,7 @@ function Entry({ entry: { action, actor, targetName, relatedName, details, creat
         <Text tone="muted">{t('audit.hiddenItem')}</Text>
       )}
       {facts.length > 0 && <Facts facts={facts} />}
+      {relatedName ? <Facts facts={[relatedName]} /> : null}
       <Facts
         variant="secondary"
         facts={[actor ? personName(actor) : t('audit.automatic'), formatDateTime(createdAt)]}
