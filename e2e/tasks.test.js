@@ -74,6 +74,14 @@ test('acceptance check 5: an open assignment past its deadline is under Overdue'
   await seeNo(page, 'Water the plants');
 });
 
+test("a deadline shows in the time zone of the reader's device", async () => {
+  const { manager, mia, audience } = await addStore();
+  const dueAt = '2090-01-10T23:30:00.000Z';
+  const { id } = await manager.post('/tasks', { title: 'Count the till', audience, dueAt });
+  const page = await open(mia, { path: `/tasks/${id}`, timezoneId: 'Asia/Tokyo' });
+  await see(page, /11 Jan 2090, 0?8:30/);
+});
+
 test('acceptance check 6: an empty required field blocks "Mark done", and is scrolled to and highlighted', async () => {
   const { manager, mia, audience } = await addStore();
   const fields = [{ type: 'number', label: 'Temperature', required: true }];

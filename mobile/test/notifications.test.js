@@ -59,6 +59,18 @@ test('a notification follows the preferences of its organization, and a tap open
   await waitFor(() => expect(pushChannel.badge).toBe(1));
 });
 
+test("signing out takes a person's notifications and badge off a shared phone", async () => {
+  const { shop, clinic, mia, writeIn } = await withTwoJobs();
+  await renderApp(mia, 'More');
+  await waitFor(() => expect(isSocketIn(shop.id)).toBe(true));
+  await writeIn(clinic, 'Ward 3 needs you');
+  await waitFor(() => expect([pushChannel.shown.length, pushChannel.badge]).toEqual([1, 1]));
+
+  await press('Sign out');
+  await screen.findByText('Welcome back');
+  await waitFor(() => expect([pushChannel.shown.length, pushChannel.badge]).toEqual([0, 0]));
+});
+
 test('the background refresh tells once of what came while the app was closed', async () => {
   const { clinic, mia, writeIn } = await withTwoJobs();
   await renderApp(mia);

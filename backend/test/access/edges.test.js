@@ -192,3 +192,26 @@ it('a link is not found by a third organization', async () => {
 it('an access review is of partners, and no way to look through the eyes of staff', async () => {
   await assert.rejects(org.admin.get(`/partners/${mia.id}/people`), { status: 404 });
 });
+
+it('an article for others shows in no badge, and its translation in no search', async () => {
+  const shop = await server.addOrganization();
+  const store = await shop.addGroup('Store');
+  const language = 'de';
+  const people = [
+    await shop.addPerson('Reader', { language, groupIds: [store.id] }),
+    await shop.addPerson('Colleague', { language }),
+    await shop.addPerson('Partner', { language, role: 'partner' }),
+  ];
+  const article = {
+    title: 'Closure',
+    body: 'Soon',
+    translations: { de: { title: 'Schließung', body: 'Bald' } },
+  };
+  for (const audience of [to(store), { allOrg: true }])
+    await shop.admin.post('/news', { ...article, audience, status: 'published' });
+
+  const badgeOf = async (person) => (await person.get('/me/memberships')).items[0].unreadCount;
+  const hitsOf = async (person) => (await idsOf(person, '/news?q=bald')).length;
+  assert.deepEqual(await Promise.all(people.map(badgeOf)), [2, 1, 0]);
+  assert.deepEqual(await Promise.all(people.map(hitsOf)), [2, 1, 0]);
+});

@@ -162,6 +162,18 @@ describe('signing in', () => {
     }
   });
 
+  it('mails a sign-in or reset link however the address is typed', async () => {
+    const mia = await org.addPerson('Mia');
+    for (const [request, redeem] of [
+      ['/auth/magic-link', '/auth/magic-link/redeem'],
+      ['/auth/forgot-password', '/auth/reset-password'],
+    ]) {
+      await stranger.post(request, { email: ` ${mia.email.toUpperCase()}` });
+      const { token } = await server.nextMail(mia.email);
+      assert.equal((await stranger.post(redeem, { token, password: PASSWORD })).user.id, mia.id);
+    }
+  });
+
   it('limits failed tries for one account without locking out its colleagues', async () => {
     const [mia, noah] = [await org.addPerson('Mia'), await org.addPerson('Noah')];
     for (let tries = 0; tries < 10; tries++)

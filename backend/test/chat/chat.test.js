@@ -73,6 +73,19 @@ test('senders at the same moment, and twins of one message, leave no gap in the 
   assert.equal(rest.nextCursor, null);
 });
 
+test("messages keep their order when the server's clock steps back", async (t) => {
+  const { ann, ben, direct } = await colleagues();
+  t.after(() => server.setClock());
+  await say(ann, direct, 'First');
+  server.setClock(Date.now() - 3_600_000);
+  await say(ann, direct, 'Second');
+  const { items } = await ben.get(`/conversations/${direct.id}/messages`);
+  assert.deepEqual(
+    items.map(({ text }) => text),
+    ['Second', 'First'],
+  );
+});
+
 test('unread counts, read marks and typing', async () => {
   const { ann, ben, direct } = await colleagues();
   const [writer, reader] = [await ann.connect(), await ben.connect()];

@@ -57,16 +57,30 @@ test('nothing is served so that a browser would run it', async () => {
   }
 });
 
-test('a photo is turned upright, loses its metadata and gains a thumbnail', async () => {
-  const sideways = await sharp(await picture(1600, 1200))
+const sidewaysPhotoWithPlace = async () =>
+  sharp(await picture(1600, 1200))
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '53/1 33/1 0/1' } })
     .jpeg()
     .toBuffer();
-  const file = await manager.upload('shelf.jpg', sideways);
+
+test('a photo is turned upright, loses its metadata and gains a thumbnail', async () => {
+  const file = await manager.upload('shelf.jpg', await sidewaysPhotoWithPlace());
   const stored = await sharp(await manager.get(file.url)).metadata();
   assert.deepEqual([stored.width, stored.height, stored.exif, file.width], [1200, 1600, undefined, 1200]);
   assert.equal((await sharp(await manager.get(file.thumbnailUrl)).metadata()).height, 720);
+});
+
+test('an avatar loses its metadata too', async () => {
+  const person = await org.addPerson('Ava');
+  const { avatarUrl } = await person.upload(
+    'me.jpg',
+    await sidewaysPhotoWithPlace(),
+    'image/jpeg',
+    '/me/avatar',
+    'PUT',
+  );
+  assert.equal((await sharp(await person.get(avatarUrl)).metadata()).exif, undefined);
 });
 
 test('25 MB is accepted, and one byte more is refused by name, leaving nothing behind', async () => {
