@@ -74,6 +74,21 @@ test("an article's attachment leaves the device when it is removed, and the rest
   await waitFor(() => expect(keptTexts()).toEqual([]));
 });
 
+test('the files of an article that was withdrawn while the app was closed go once its list is read', async () => {
+  const article = { title: 'Allergens', status: 'published', audience, attachments: [steps] };
+  const { id } = await org.admin.post('/news', article);
+  // A read mark would bring an event, and with it a check of its own.
+  await mia.post(`/news/${id}/read`);
+  await renderApp(mia, 'News');
+  await press(/Allergens/);
+  await opened(/steps\.txt/);
+  expect(keptTexts()).toEqual(['Top shelf first.']);
+
+  await restartApp(() => org.admin.patch(`/news/${id}`, { status: 'archived' }));
+  await goTo('News');
+  await waitFor(() => expect(keptTexts()).toEqual([]));
+});
+
 test('a download that ends after a sign-out is not kept', async () => {
   const { id } = await sendTask();
   await renderApp(mia);

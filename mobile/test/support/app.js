@@ -47,11 +47,12 @@ export const goTo = (screenName, params) =>
   act(async () => openScreen(store.getState().session.activeOrgId, screenName, params));
 
 /** Closes the app and opens it again, with only what the device has stored. */
-export async function restartApp() {
+export async function restartApp(whileClosed) {
   await saveCache();
   screen.unmount();
   closeCache();
   store.dispatch(outboxLoaded([]));
+  await whileClosed?.();
   render(<App />);
   await tabsAreUp();
 }

@@ -1,4 +1,5 @@
 import { apiFor } from '../client';
+import { dropCopiesOf } from '../fileCopies/holders';
 import { partsOf } from './keys';
 import { queryClient } from './queryClient';
 
@@ -12,6 +13,7 @@ const idsIn = (list) => new Set(list?.pages?.flatMap(({ items }) => items.map(({
 function drop({ userId, orgId, kind }, id) {
   const isUnshown = (query) => query.getObserversCount() === 0;
   queryClient.removeQueries({ queryKey: [userId, orgId, kind, id], predicate: isUnshown });
+  dropCopiesOf(userId, { orgId, id });
 }
 
 const dropIfRefused = (list, id) =>

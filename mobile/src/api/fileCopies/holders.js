@@ -17,10 +17,13 @@ const pathOf = (kind, id) => `${HOLDERS[kind].path}/${id}`;
 
 const dropWhere = (userId, isDropped) => dropCopiesWhere(userId, isDropped).catch(reportError);
 
+export const dropCopiesOf = (userId, { orgId, id }) =>
+  dropWhere(userId, (copy) => copy.orgId === orgId && copy.id === id);
+
 function fetchOrDropCopies(api, { kind, id }, config) {
   const userId = currentUserId();
   return api.get(pathOf(kind, id), config).catch(async (error) => {
-    if (error.isGone) await dropWhere(userId, (copy) => copy.orgId === api.orgId && copy.id === id);
+    if (error.isGone) await dropCopiesOf(userId, { orgId: api.orgId, id });
     throw error;
   });
 }
