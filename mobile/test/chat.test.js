@@ -32,7 +32,7 @@ test('queued messages and a draft survive a restart, and leave once and in order
   expect(await storedTexts()).toEqual([]);
 
   await setOnline(true);
-  await waitFor(() => expect(screen.queryAllByText('Pending')).toHaveLength(0));
+  await waitFor(() => expect(screen.queryAllByText('Pending').length).toBe(0));
   expect(await storedTexts()).toEqual(['First', 'Second']);
   expect(screen.getAllByText(/^(First|Second)$/)).toHaveLength(2);
 });
@@ -72,7 +72,7 @@ test('a conversation says that a partner reads it, and closes when the partner l
   await renderApp(await org.addPerson('Mia Member', { groupIds }), 'NewChat');
   await screen.findByText('Ada Admin');
   await fill('Search people', 'pat');
-  await waitFor(() => expect(screen.queryByText('Ada Admin')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Ada Admin')).not.toBeOnTheScreen());
   await press(/Pat Partner/, 'checkbox');
   await press('Start chat');
   await screen.findByText('An external partner reads this chat.');

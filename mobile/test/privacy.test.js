@@ -74,7 +74,7 @@ test('an admin narrows the audit log to one area', async () => {
   await renderApp(org.admin, 'AuditLog');
   await screen.findByText('Organization created');
   await press('Groups', 'tab');
-  await waitFor(() => expect(screen.queryByText('Organization created')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Organization created')).not.toBeOnTheScreen());
   await screen.findByText('Store 12');
 });
 

@@ -134,7 +134,7 @@ async function answerTwiceOffline() {
     await fill('Note', `${store} is empty`);
     await press('Mark done');
     await screen.findByText(new RegExp(`${store}.* is saved`));
-    await waitFor(() => expect(screen.queryByDisplayValue(/is empty/)).toBeNull());
+    await waitFor(() => expect(screen.queryByDisplayValue(/is empty/)).not.toBeOnTheScreen());
     expect(screen.queryByRole('radio', { name: store })).toBeNull();
     await restartApp();
     await goTo('Task', { id: task.id });

@@ -30,7 +30,7 @@ test('a like and a comment show before a slow server answers, and a failed comme
   await press('Send');
   await screen.findByDisplayValue('Count me in');
   await press('Try again');
-  await waitFor(() => expect(screen.queryByDisplayValue('Count me in')).toBeNull());
+  await waitFor(() => expect(screen.queryByDisplayValue('Count me in')).not.toBeOnTheScreen());
 
   await press('Actions for this comment');
   await press('Edit comment');
@@ -89,7 +89,7 @@ test("a member deletes their own post, and a leaver's stays as a former member's
   await press('Actions for this post');
   await press('Delete post');
   await press('Delete');
-  await waitFor(() => expect(screen.queryByText('Wrong place')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Wrong place')).not.toBeOnTheScreen());
   await waitFor(async () => expect((await mia.get('/posts')).items).toMatchObject([{ text: 'Goodbye all' }]));
 });
 
