@@ -38,6 +38,18 @@ const keptFileCount = (page) =>
     return done(database.transaction('files').objectStore('files').count());
   });
 
+test('unread news can be read without network by someone who has seen only the timeline', async () => {
+  const org = await server.addOrganization();
+  const mia = await org.addPerson('Mia Member');
+  const { id } = await publish(org, { title: 'Cold room', body: '## Keep the door shut' });
+  const page = await open(mia, { serviceWorkers: 'allow' });
+  await restartOffline(page, `/news/${id}`);
+
+  await openTab(page, 'News');
+  await page.getByRole('button', { name: /Cold room/ }).click();
+  await page.getByRole('heading', { name: 'Keep the door shut' }).waitFor();
+});
+
 test('opened pictures and attachments open after a start without network, until their reader signs out', async () => {
   const org = await server.addOrganization();
   const mia = await org.addPerson('Mia Member');

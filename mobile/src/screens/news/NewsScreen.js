@@ -1,19 +1,18 @@
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { isManager } from '#domain/roles.js';
-import { prefetchArticle, useArticles } from '@/api/news';
-import { useScope } from '@/api/scope';
+import { useArticles } from '@/api/news';
 import { SearchField } from '@/components/fields/SearchField';
 import { FilterChips } from '@/components/FilterChips';
 import { QueryList } from '@/components/query/QueryList';
 import { TabScreen } from '@/components/screen/TabScreen';
 import { useSearch } from '@/hooks/useSearch';
 import { useMembership, useUnread } from '@/hooks/useSession';
-import { loadMarkdownView } from './components/ArticleBody';
 import { ArticleCard } from './components/ArticleCard';
+import { usePrefetchedArticles } from './hooks/usePrefetchedArticles';
 
 const FILTERS = {
   all: {},
@@ -23,21 +22,8 @@ const FILTERS = {
   archived: { status: 'archived' },
 };
 const READERS_FILTERS = ['all', 'unread'];
-const KEPT_FOR_OFFLINE = 5;
 // Owners are told of each change of the percentage. Other managers in the audience ask.
 const REACH_POLL_MS = 30_000;
-
-/** Fetches the first articles that still need the reader, for the stockroom where there is no signal. */
-function useOfflineCopies(articles) {
-  const { userId, orgId } = useScope();
-  useEffect(() => {
-    const waiting = articles
-      .filter(({ unread, awaitsAck }) => unread || awaitsAck)
-      .slice(0, KEPT_FOR_OFFLINE);
-    waiting.forEach(({ id }) => prefetchArticle({ userId, orgId }, id));
-    if (waiting.length) loadMarkdownView();
-  }, [articles, userId, orgId]);
-}
 
 const renderCard = ({ item }) => <ArticleCard article={item} />;
 
@@ -53,7 +39,7 @@ export default function NewsScreen({ navigation }) {
     { ...FILTERS[filter], q: search.q },
     { keepPrevious: Boolean(search.q), refetchInterval },
   );
-  useOfflineCopies(articles.items);
+  usePrefetchedArticles(articles.items);
 
   const write = { label: t('newArticle'), onPress: () => navigation.navigate('ArticleComposer') };
   const filters = (writes ? Object.keys(FILTERS) : READERS_FILTERS).map((value) => ({
