@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import { useDirection } from '@/i18n/direction';
 import { SubmitContext } from '@/context/SubmitContext';
 import { hasKeyboard } from '@/platform/keyboard';
+import { sendOnEnter } from '@/platform/sendOnEnter';
 import { colors } from '@/theme/tokens';
 import { requireLabel } from '@/utils/requireLabel';
 import { Field, InputBox, splitFieldProps } from './Field';
@@ -15,11 +16,20 @@ const KEYPADS = {
   decimal: { inputMode: 'decimal' },
 };
 
+/** Makes a multiline input behave as one line: Enter submits, and pasted line breaks become spaces. */
+const wrappedLine = (onChange, onSubmit = () => {}) => ({
+  multiline: true,
+  blurOnSubmit: true,
+  onSubmitEditing: onSubmit,
+  onChangeText: (text) => onChange(text.replace(/[\r\n]+/g, ' ')),
+  ...sendOnEnter(onSubmit),
+});
+
 /**
  * A TextField that needs no form library. Takes TextInput's props too. `kind` chooses the keypad; the value is
- * always text.
+ * always text. `wraps` shows all of a long line, such as a title or a question.
  */
-export function PlainTextField(props) {
+export function PlainTextField({ wraps, ...props }) {
   const [
     field,
     { value, onChange, onBlur, onFocus, inputRef, icon, trailing, round, kind, inputClassName, ...input },
@@ -61,10 +71,12 @@ export function PlainTextField(props) {
           className={clsx(
             'min-w-0 flex-1 py-3 font-regular text-[16px] text-ink web:outline-none web:rtl:text-right',
             inputClassName ?? (input.multiline && 'min-h-28 web:[field-sizing:content]'),
+            wraps && 'web:[field-sizing:content]',
           )}
           {...KEYPADS[kind]}
           {...onEnter}
           {...input}
+          {...(wraps && wrappedLine(onChange, input.onSubmitEditing ?? onEnter.onSubmitEditing))}
         />
       </InputBox>
     </Field>

@@ -86,6 +86,7 @@ function Translator({ article, language }) {
         </Field>
         <View className="gap-2 wide:flex-1">
           <TextField
+            wraps
             control={form.control}
             name="title"
             label={t('field.title')}

@@ -109,6 +109,7 @@ function Composer({ task, coOwners, defaultValues, keptAs }) {
       {isSent && <Banner message={t('composer.fixedParts')} />}
       {isSent && <ReadersNotice audience={task.audience} />}
       <TextField
+        wraps
         control={control}
         name="title"
         label={t('composer.title')}

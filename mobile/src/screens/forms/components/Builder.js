@@ -84,7 +84,13 @@ export function Builder({ saved, initial = saved, keptAs, pickerId }) {
       {tab === 'build' && (
         <>
           {(isPublished || saved?.inTasks) && <Banner message={t('builder.versionNotice')} />}
-          <TextField control={control} name="title" label={t('builder.title')} maxLength={LIMITS.title} />
+          <TextField
+            wraps
+            control={control}
+            name="title"
+            label={t('builder.title')}
+            maxLength={LIMITS.title}
+          />
           <TextField
             multiline
             control={control}

@@ -28,7 +28,7 @@ function Settings({ control, name, field, earlierFields }) {
   const input = (key) => ({ control, name: `${name}.${key}`, label: t(`builder.${key}`) });
   return (
     <View className="gap-4 px-4 pb-3">
-      <TextField {...input('label')} maxLength={FORM_LIMITS.label} />
+      <TextField wraps {...input('label')} maxLength={FORM_LIMITS.label} />
       <SelectField {...input('type')} icon={TYPE_ICONS[field.type]} options={typeOptions(t)} />
       {isChoice(field) && <OptionsField {...input('options')} />}
       {field.type === 'number' && (
@@ -37,7 +37,7 @@ function Settings({ control, name, field, earlierFields }) {
           <DecimalField {...input('max')} className="flex-1" />
         </View>
       )}
-      <TextField {...input('help')} maxLength={FORM_LIMITS.help} />
+      <TextField wraps {...input('help')} maxLength={FORM_LIMITS.help} />
       <ConditionField {...input('showIf')} earlierFields={earlierFields()} />
       <SwitchField {...input('required')} />
     </View>

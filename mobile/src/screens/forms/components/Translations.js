@@ -53,7 +53,13 @@ function Wording({ form, language, tag, isUnconfirmed }) {
             .map(({ name, original }) => (
               <View key={name} className="gap-1">
                 <Text variant="secondary">{original}</Text>
-                <TextField hideLabel label={original} control={form.control} name={name} />
+                <TextField
+                  hideLabel
+                  label={original}
+                  control={form.control}
+                  name={name}
+                  {...(name.endsWith('.description') ? { multiline: true } : { wraps: true })}
+                />
               </View>
             ))}
         </Card>

@@ -19,6 +19,7 @@ export function ContentFields({ control, images }) {
   return (
     <>
       <TextField
+        wraps
         control={control}
         name="title"
         label={t('field.title')}

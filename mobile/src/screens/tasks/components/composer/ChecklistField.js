@@ -36,6 +36,7 @@ export const ChecklistField = formField(function ChecklistField(props) {
         return (
           <View key={item.id} className="flex-row items-center gap-2">
             <TextField
+              wraps
               hideLabel
               className="flex-1"
               label={label}

@@ -20,6 +20,7 @@ export function TranslationEditor({ tag, original, value, errors, onChange }) {
     <>
       {value.machine && <Banner tone="draft" icon={Bot} message={t('translations:unconfirmed')} />}
       <TextField
+        wraps
         label={labelled(t('composer.title'))}
         hint={original.title}
         value={value.title}
@@ -39,6 +40,7 @@ export function TranslationEditor({ tag, original, value, errors, onChange }) {
       {items.map(({ id, text }, index) => (
         <TextField
           key={id}
+          wraps
           label={labelled(t('composer.item', { number: index + 1 }))}
           hint={text}
           value={itemText(value, id)}
