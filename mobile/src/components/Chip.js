@@ -11,7 +11,12 @@ import { Touchable } from './Touchable';
 export function Chip({ label, icon, tone = 'accent', onPress, onRemove, ...props }) {
   const { t } = useTranslation();
   const face = (
-    <View className={clsx('min-h-9 flex-row items-center gap-1.5 rounded-full border px-3', TONES[tone].box)}>
+    <View
+      className={clsx(
+        'min-h-9 min-w-touch flex-row items-center justify-center gap-1 rounded-full border px-2.5',
+        TONES[tone].box,
+      )}
+    >
       {icon && <Icon icon={icon} tone={tone} size={15} />}
       <Text variant="secondary" weight="semibold" tone={tone} numberOfLines={1} className="shrink">
         {label}
