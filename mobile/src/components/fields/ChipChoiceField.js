@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import { toggled } from '@/utils/toggled';
 import { Chip, ChipRow } from '../Chip';
 import { Field, splitFieldProps } from './Field';
@@ -18,7 +19,7 @@ export const ChipChoiceField = formField(function ChipChoiceField(props) {
               role={multiple ? 'checkbox' : 'radio'}
               aria-checked={chosen}
               label={option.label}
-              icon={multiple && chosen ? Check : undefined}
+              icon={multiple && (chosen ? Check : Plus)}
               tone={chosen ? 'onAccent' : 'muted'}
               onPress={() => onChange(multiple ? toggled(value, option.value) : option.value)}
             />

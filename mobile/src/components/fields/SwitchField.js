@@ -1,9 +1,13 @@
 import { Pressable, View } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { colors } from '@/theme/tokens';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Field } from './Field';
 import { formField } from './formField';
+
+// Paper's own greys are so light on this page that a switch which is off seems to be on.
+const OFF = { thumbColor: colors.muted, trackColor: { false: colors.line } };
 
 export const SwitchField = formField(function SwitchField({
   label,
@@ -35,6 +39,7 @@ export const SwitchField = formField(function SwitchField({
           value={Boolean(value)}
           onValueChange={onChange}
           disabled={disabled}
+          {...(!value && OFF)}
         />
       </View>
     </Field>
