@@ -169,7 +169,7 @@ test('a policy is translated, read in three languages, followed up, and confirme
   const reminded = await izmir[0].connect();
   await tap(lead, 'Confirmations');
   await see(lead, 'Izmir 1');
-  await press(lead, 'Remind those who have not confirmed');
+  await press(lead, 'Remind those yet to confirm');
   assert.equal((await reminded.next('inbox:new')).id, id);
 
   await lead.goto(`/news/write/${id}`);

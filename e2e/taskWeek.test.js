@@ -47,7 +47,7 @@ test('a repeating task is drafted by machine, outlasts a reload, runs, and is pa
   await page.reload();
   await see(page, /^Every Mon and Thu/);
   await pressCard(page, 'Not yet in');
-  await press(page, 'German · 1');
+  await press(page, 'German · 1 reader');
   await fill(page, 'Title (German)', 'Kassen öffnen');
   await press(page, 'Draft by machine');
   await see(page, /^Drafted: /);

@@ -173,7 +173,7 @@ test('a recall goes to 400 stores in three countries, one answers offline, and t
   await pressCard(desk, 'No form');
   await press(desk, 'Recall confirmation', 'radio');
   await pressCard(desk, 'Not yet in German');
-  await press(desk, 'German · 1');
+  await press(desk, 'German · 1 reader');
   await fill(desk, 'Title (German)', 'Rückruf: Hummus');
   await press(desk, 'Send');
   await see(desk, '0/400');

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatNumber, languageName } from '@/i18n/format';
+import { languageName } from '@/i18n/format';
 import { Chip, ChipRow } from '../Chip';
 import { AddLanguageSheet } from './AddLanguageSheet';
 
@@ -33,7 +33,7 @@ export function LanguageChips({ original, tags, missing, chosen, markOf, onChoos
           key={language}
           icon={Plus}
           tone="warning"
-          label={`${languageName(language)} · ${formatNumber(count)}`}
+          label={`${languageName(language)} · ${t('news:languages.readers', { count })}`}
           onPress={() => onAdd(language)}
         />
       ))}
