@@ -26,10 +26,22 @@ const ALIGN_START = 'text-left web:rtl:text-right';
 const mayBeTurnedByName = (text) =>
   typeof text === 'string' && text[0] === '\u2068' && hasRightToLeftLetter(text);
 
-/** `language` marks content that is not in the interface's language, and gives it its own direction. */
-export function Text({ variant = 'body', tone, weight, language, className = '', style, ...props }) {
+/**
+ * `language` marks content that is not in the interface's language, and gives it its own direction.
+ * `alignStart` still lines it up with the interface, as a title among a card's other rows needs.
+ */
+export function Text({
+  variant = 'body',
+  tone,
+  weight,
+  language,
+  alignStart,
+  className = '',
+  style,
+  ...props
+}) {
   const look = VARIANTS[variant];
-  const aligned = language || /\btext-(center|left|right)\b/.test(className);
+  const aligned = (language && !alignStart) || /\btext-(center|left|right)\b/.test(className);
   return (
     <NativeText
       role={look.role}
@@ -41,6 +53,7 @@ export function Text({ variant = 'body', tone, weight, language, className = '',
         WEIGHTS[weight ?? look.weight],
         TONES[tone ?? look.tone].text,
         !aligned && ALIGN_START,
+        className.includes('text-center') && 'web:text-balance',
         !language && mayBeTurnedByName(props.children) && 'web:[direction:inherit]',
         className,
       )}

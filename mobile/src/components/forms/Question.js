@@ -17,12 +17,12 @@ export const Question = memo(function Question({ field, language, control, keepF
   const Input = INPUTS[field.type];
   return (
     <View className={clsx('gap-3 rounded-card border bg-card p-4', error ? 'border-danger' : 'border-line')}>
-      <View className="items-start gap-1">
-        <Text variant="strong" language={language}>
+      <View className="gap-1">
+        <Text variant="strong" language={language} alignStart>
           {field.required ? t('fill.required', { label: field.label }) : field.label}
         </Text>
         {field.help ? (
-          <Text variant="secondary" language={language}>
+          <Text variant="secondary" language={language} alignStart>
             {field.help}
           </Text>
         ) : null}

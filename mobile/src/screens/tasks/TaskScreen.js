@@ -31,13 +31,13 @@ const Summary = memo(function Summary({ task, state }) {
   return (
     <Card>
       <StatePill state={state} className="self-start" />
-      <Text variant="heading" language={task.shownLanguage} selectable>
+      <Text variant="heading" language={task.shownLanguage} alignStart selectable>
         {task.title}
       </Text>
       <TaskFacts task={task} assignment={task.assignment} />
       <LanguageNote item={task} />
       {task.description ? (
-        <Text language={task.shownLanguage} selectable>
+        <Text language={task.shownLanguage} alignStart selectable>
           {task.description}
         </Text>
       ) : null}

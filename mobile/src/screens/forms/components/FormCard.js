@@ -21,7 +21,7 @@ export function OpenFormCard({ form }) {
   const navigation = useNavigation();
   return (
     <Card onPress={() => navigation.navigate('FormFill', { id: form.id })}>
-      <Text variant="strong" language={form.shownLanguage} className="self-start">
+      <Text variant="strong" language={form.shownLanguage} alignStart>
         {form.title}
       </Text>
       <IconText icon={ListChecks}>{describeOpenForm(t, form)}</IconText>
@@ -40,7 +40,7 @@ export function OwnedFormCard({ form }) {
     <Card flush>
       <Touchable onPress={open} className="gap-3 p-4">
         <View className="flex-row items-start gap-2">
-          <Text variant="strong" language={form.shownLanguage} className="flex-1">
+          <Text variant="strong" language={form.shownLanguage} alignStart className="flex-1">
             {form.title}
           </Text>
           <StatusPill label={t(`status.${state}`)} tone={TONES[state]} />

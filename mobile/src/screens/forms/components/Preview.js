@@ -51,11 +51,15 @@ export function Preview({ form: { getValues }, scrollRef }) {
         />
       )}
       {form.title ? (
-        <Text variant="heading" language={language}>
+        <Text variant="heading" language={language} alignStart>
           {form.title}
         </Text>
       ) : null}
-      {form.description ? <Text language={language}>{form.description}</Text> : null}
+      {form.description ? (
+        <Text language={language} alignStart>
+          {form.description}
+        </Text>
+      ) : null}
       <FormFields fill={{ ...answers, keepFile: leaveInMemory }} scrollRef={scrollRef} />
       {form.fields.length > 0 && <Button variant="secondary" label={t('preview.check')} onPress={check} />}
     </>

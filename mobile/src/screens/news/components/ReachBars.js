@@ -13,6 +13,9 @@ const BARS_AT_FIRST = 8;
 const MORE_BARS = 50;
 const NAMES_PER_BAR = 4;
 
+// In Arabic, the halves of a Latin name that is broken over two lines end up beside other names.
+const unbroken = (name) => formatName(name).replaceAll(' ', '\u00A0');
+
 function Bar({ cell, names }) {
   const { t } = useTranslation('news');
   const { read, recipients } = cell;
@@ -22,7 +25,7 @@ function Bar({ cell, names }) {
     cell.addedLater && t('reach.addedLater'),
   ].filter(Boolean);
   const hidden = all.length - NAMES_PER_BAR;
-  const shown = all.slice(0, NAMES_PER_BAR).map(formatName).join(' + ');
+  const shown = all.slice(0, NAMES_PER_BAR).map(unbroken).join(' + ');
   const label = hidden > 0 ? `${shown} ${t('common:andMore', { number: hidden })}` : shown;
   return (
     <View className="gap-1.5">

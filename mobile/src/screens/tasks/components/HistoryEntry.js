@@ -39,7 +39,8 @@ export function HistoryEntry({ entry, checklist, isLast }) {
       </View>
       <View className="flex-1 items-start gap-1">
         <Text variant="strong">{t([`history.${kind}`, `states.${kind}`])}</Text>
-        <Text variant="secondary">{[formatDateTime(at), ...names].join(' · ')}</Text>
+        <Text variant="secondary">{formatDateTime(at)}</Text>
+        {names.length > 0 && <Text variant="secondary">{names.join(' · ')}</Text>}
         {wasOffline && (
           <Text variant="secondary">{t('history.onDevice', { when: formatDateTime(deviceAt) })}</Text>
         )}

@@ -56,6 +56,7 @@ export function Score({ progress: { done, assigned }, detail }) {
 
 /** A task as work to do or, with `asOwner`, as its sender follows it. */
 export function TaskCard({ task, asOwner, onPress }) {
+  const { t } = useTranslation('tasks');
   const unsent = useUnsentWork(task.id);
   const online = useOnline();
   const selected = useOpenItemId() === task.id;
@@ -63,13 +64,15 @@ export function TaskCard({ task, asOwner, onPress }) {
   return (
     <Card selected={selected} onPress={onPress}>
       <View className="flex-row items-start gap-3">
-        <Text variant="strong" language={task.shownLanguage} numberOfLines={3} className="flex-1">
+        <Text variant="strong" language={task.shownLanguage} alignStart numberOfLines={3} className="flex-1">
           {task.title}
         </Text>
         <StatePill state={asOwner ? labelOfSending(task) : labelOfTask(task, unsent, online)} />
       </View>
       <TaskFacts task={task} assignment={assignment} />
-      {asOwner && task.progress && <Score progress={task.progress} detail={formatRelative(task.sentAt)} />}
+      {asOwner && task.progress && (
+        <Score progress={task.progress} detail={t('sentWhen', { when: formatRelative(task.sentAt) })} />
+      )}
       {assignment && (
         <>
           <Divider />

@@ -17,7 +17,11 @@ function TaskForm(fields) {
   return (
     <Section title={title}>
       {machineTranslated && <LanguageNote item={fields.fill.form} />}
-      {description ? <Text language={shownLanguage}>{description}</Text> : null}
+      {description ? (
+        <Text language={shownLanguage} alignStart>
+          {description}
+        </Text>
+      ) : null}
       <FormFields {...fields} />
     </Section>
   );
