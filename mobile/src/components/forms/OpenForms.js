@@ -39,19 +39,18 @@ export function OpenForms() {
   const { items } = useForms('open');
   if (!items.length && !isManager(role)) return null;
   const openAll = () => navigation.navigate('Forms');
-  const hasMore = items.length > SHOWN || isManager(role);
+  const hasMore = items.length > (isManager(role) ? 0 : SHOWN);
   return (
     <Section
       title={t('title')}
       action={hasMore && <Button variant="text" size="small" label={t('all')} onPress={openAll} />}
     >
-      {items.length > 0 && (
-        <SettingsGroup>
-          {items.slice(0, SHOWN).map((form) => (
-            <FormRow key={form.id} form={form} />
-          ))}
-        </SettingsGroup>
-      )}
+      <SettingsGroup>
+        {items.slice(0, SHOWN).map((form) => (
+          <FormRow key={form.id} form={form} />
+        ))}
+        {!items.length && <SettingsRow icon={ClipboardList} label={t('all')} onPress={openAll} />}
+      </SettingsGroup>
     </Section>
   );
 }

@@ -37,7 +37,10 @@ function GroupForm({ group }) {
 }
 
 export default function GroupScreen({ route }) {
+  const { t } = useTranslation('admin');
   return (
-    <QueryScreen query={useGroup(route.params.id)}>{(group) => <GroupForm group={group} />}</QueryScreen>
+    <QueryScreen query={useGroup(route.params.id)} title={t('groups.title')}>
+      {(group) => <GroupForm group={group} />}
+    </QueryScreen>
   );
 }

@@ -60,7 +60,7 @@ export default function FormFillScreen({ route: { params }, navigation }) {
   const openResponses = () => navigation.navigate('FormResponses', { id });
   return (
     <ComposerScreen
-      title={form?.title}
+      title={form?.title ?? t('title')}
       scrollRef={scrollRef}
       actions={
         isManager(role) && <IconButton icon={Table} label={t('responses.title')} onPress={openResponses} />
@@ -74,7 +74,11 @@ export default function FormFillScreen({ route: { params }, navigation }) {
       <QueryView query={query}>
         {() => (
           <>
-            {form.description ? <Text language={form.shownLanguage}>{form.description}</Text> : null}
+            {form.description ? (
+              <Text language={form.shownLanguage} alignStart>
+                {form.description}
+              </Text>
+            ) : null}
             <LanguageNote item={form} />
             <FormFields fill={fill} scrollRef={scrollRef} />
           </>

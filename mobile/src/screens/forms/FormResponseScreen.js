@@ -17,7 +17,7 @@ function Answer({ field, answer, language }) {
   const { t } = useTranslation('forms');
   return (
     <View className="gap-1 p-4">
-      <Text variant="secondary" language={language} className="self-start">
+      <Text variant="secondary" language={language} alignStart>
         {field.label}
       </Text>
       {answer?.url ? (
@@ -57,9 +57,10 @@ function Response({ form, answers, person, locations, submittedAt, filledAt }) {
 
 /** One response, under the questions of the version that it was filled on. */
 export default function FormResponseScreen({ route }) {
+  const { t } = useTranslation('forms');
   const query = useResponse(route.params.id);
   return (
-    <DetailScreen title={query.data?.form.title}>
+    <DetailScreen title={query.data?.form.title ?? t('responses.title')}>
       <QueryView query={query}>{(response) => <Response {...response} />}</QueryView>
     </DetailScreen>
   );

@@ -70,8 +70,9 @@ function LinkDetail({ link, navigation }) {
 }
 
 export default function LinkScreen({ route, navigation }) {
+  const { t } = useTranslation('partners');
   return (
-    <QueryScreen query={useLink(route.params.id)}>
+    <QueryScreen query={useLink(route.params.id)} title={t('links.title')}>
       {(link) => <LinkDetail link={link} navigation={navigation} />}
     </QueryScreen>
   );

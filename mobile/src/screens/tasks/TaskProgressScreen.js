@@ -120,9 +120,10 @@ function Progress({ task, progress, navigation }) {
 }
 
 export default function TaskProgressScreen({ route, navigation }) {
+  const { t } = useTranslation('tasks');
   const [task, progress] = [useTask(route.params.id), useProgress(route.params.id)];
   return (
-    <QueryScreen query={progress.data ? task : progress}>
+    <QueryScreen query={progress.data ? task : progress} title={t('progress.title')}>
       {() => <Progress task={task.data} progress={progress.data} navigation={navigation} />}
     </QueryScreen>
   );

@@ -20,7 +20,7 @@ export default function ModerationScreen() {
       <QueryList
         query={posts}
         dense
-        header={<Banner message={t('moderation.about')} />}
+        header={posts.items.length > 0 && <Banner message={t('moderation.about')} />}
         empty={{ icon: ShieldCheck, message: t('moderation.empty') }}
         renderItem={({ item }) => (
           <Card>

@@ -1,4 +1,5 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,9 +32,13 @@ function Row({ row }) {
   );
 }
 
-function Notices({ work }) {
+function Notices({ work, isEmpty }) {
   const { t } = useTranslation('work');
-  const retry = useOnline() ? { label: t('common:retry'), onPress: work.refetch } : undefined;
+  const online = useOnline();
+  if (!online && isEmpty && work.missingFrom.length) {
+    return <EmptyState icon={WifiOff} tone="warning" message={t('common:offlineEmpty')} />;
+  }
+  const retry = online ? { label: t('common:retry'), onPress: work.refetch } : undefined;
   return (
     <View className="gap-2">
       <OfflineBanner />
@@ -78,7 +83,7 @@ export default function MyWorkScreen() {
         data={rows}
         getItemType={(row) => row.kind}
         renderItem={({ item }) => <Row row={item} />}
-        ListHeaderComponent={<Notices work={work} />}
+        ListHeaderComponent={<Notices work={work} isEmpty={rows.length === 0} />}
         ListFooterComponent={<Ending work={work} isEmpty={rows.length === 0} />}
       />
     </DetailScreen>
