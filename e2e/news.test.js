@@ -57,7 +57,7 @@ test('acceptance check 2: an article for Store 12 reaches its member and nobody 
     buffer: await picture(),
   });
   await manager.waitForFunction(() =>
-    /^\*\*Bring gloves\*\*\n\n!\[/.test(document.querySelector('textarea').value),
+    /^\*\*Bring gloves\*\*\n\n!\[/.test(document.querySelector('textarea[aria-label=Text]').value),
   );
   await chooseAudience(manager, /^Store 12/);
   await see(manager, 'Draft saved');
