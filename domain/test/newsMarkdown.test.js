@@ -37,6 +37,12 @@ test('only pictures on this server count', () => {
   assert.deepEqual(outlineOf(body).imageUrls, [PICTURE]);
 });
 
+test('as one line, headings, list items and table rows stay apart', () => {
+  const body =
+    '## Hours\n\nWe open\nlate.\n\n| Day | Open |\n| - | - |\n| Friday | 10 |\n\n- Keys\n- متى؟\n- Till';
+  assert.equal(outlineOf(body).plainText, 'Hours · We open late. Day Open · Friday 10 · Keys · متى؟ Till');
+});
+
 test('markdown that is too deep or too dense is not laid out', () => {
   const nestedStress = `${'*a '.repeat(5000)}${'b* '.repeat(5000)}`;
   const nestedLabel = `![${nestedStress}](${PICTURE})`;

@@ -3,6 +3,7 @@ import { fileIdOf } from '../files.js';
 
 const MAX_DEPTH = 16;
 const MAX_TOKENS = 20_000;
+const LINE_ENDS = ['paragraph_close', 'heading_close', 'tr_close'];
 const LINK_TARGET = /^(https?:\/\/|mailto:|tel:)/i;
 
 /** The one dialect of articles. HTML, and links that are not to the web, mail or a phone, stay text. */
@@ -34,15 +35,26 @@ const ownImageUrl = (src) => (fileIdOf(src) ? src : null);
 function wordsOf({ type, content, children }) {
   if (type === 'inline') return `${children.map(wordsOf).join('')} `;
   if (type === 'softbreak' || type === 'hardbreak') return ' ';
+  if (LINE_ENDS.includes(type)) return '\n';
   return type === 'image' ? '' : content;
 }
+
+/** Headings, list items and table rows end without a stop, and would run into what follows them. */
+const asOneLine = (text) =>
+  text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join('\n')
+    .replace(/(?<!\p{Terminal_Punctuation})\n/gu, ' · ')
+    .replace(/\s+/g, ' ');
 
 /** A body's words without their markup, and the pictures that it shows. */
 export function outlineOf(body) {
   const tokens = parseMarkdown(body);
   const images = flatten(tokens ?? []).filter(({ type }) => type === 'image');
   return {
-    plainText: (tokens ? tokens.map(wordsOf).join('') : body).replace(/\s+/g, ' ').trim(),
+    plainText: asOneLine(tokens ? tokens.map(wordsOf).join('') : body),
     imageUrls: [...new Set(images.map((image) => ownImageUrl(image.attrGet('src'))).filter(Boolean))],
   };
 }

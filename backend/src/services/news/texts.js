@@ -12,7 +12,7 @@ export const sameWording = (a, b) => a.title === b.title && a.body === b.body;
 
 function excerptOf(plainText) {
   if (plainText.length <= EXCERPT_LENGTH) return plainText;
-  return `${plainText.slice(0, EXCERPT_LENGTH).replace(/\s\S{0,20}$|\p{Surrogate}$/u, '')}…`;
+  return `${plainText.slice(0, EXCERPT_LENGTH).replace(/( ·)?\s\S{0,20}$|\p{Surrogate}$/u, '')}…`;
 }
 
 /** Refuses a translation that was edited from another version than the stored one, unless it changes nothing. */
