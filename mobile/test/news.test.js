@@ -73,6 +73,13 @@ test('a confirmation that is no longer asked for shows the reason, and can be di
   await waitFor(() => expect(screen.queryAllByText(refusal).length).toBe(0));
 });
 
+test("a manager's empty list asks for the first article", async () => {
+  await renderApp((await world.addOrganization()).admin, 'News');
+  await screen.findByText('No news yet. Write the first article.');
+  await press('Drafts', 'tab');
+  expect(await screen.findByText(/^No drafts/)).toBeOnTheScreen();
+});
+
 test('a pinned article stands above a newer one', async () => {
   const org = await world.addOrganization();
   const publish = (article) =>

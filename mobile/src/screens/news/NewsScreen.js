@@ -47,6 +47,9 @@ export default function NewsScreen({ navigation }) {
     label: t(`filter.${value}`),
     count: value === 'unread' ? unreadCount : undefined,
   }));
+  const emptyMessage = search.q
+    ? t('common:noMatches')
+    : t(`empty.${filter}`, writes ? { context: 'writer' } : {});
 
   return (
     <TabScreen title={t('common:tabs.News')} action={writes && write}>
@@ -57,7 +60,7 @@ export default function NewsScreen({ navigation }) {
       <QueryList
         query={articles}
         renderItem={renderCard}
-        empty={{ icon: Newspaper, message: t(search.q ? 'common:noMatches' : `empty.${filter}`) }}
+        empty={{ icon: Newspaper, message: emptyMessage }}
       />
     </TabScreen>
   );
