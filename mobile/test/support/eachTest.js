@@ -3,7 +3,8 @@ import '@/i18n';
 
 import { configure } from '@testing-library/react-native';
 
-import { prefetchScreens } from '@/stack/prefetch';
+import { ROUTES } from '@/stack/registry';
+import { loadAuthStack } from '@/stack/signedOutScreens';
 
 import { resetDevice, world } from './app';
 
@@ -29,6 +30,6 @@ for (const name of ['setTimeout', 'setInterval']) {
 }
 
 // With an empty cache, jest takes longer to compile the screens than a test waits for one.
-beforeAll(prefetchScreens, 600_000);
+beforeAll(() => Promise.all([loadAuthStack(), ...ROUTES.map(({ load }) => load())]), 600_000);
 afterEach(resetDevice);
 afterAll(() => world.closeSockets());
