@@ -118,3 +118,15 @@ test('a copy that one organization cannot take yet waits on the device, and arri
   await screen.findByText('0 of 3 done');
   expect((await cleo.get('/tasks?state=open')).items).toMatchObject([{ title: 'Fire drill' }]);
 });
+
+test("changing a partner's access leads back to their review, which shows the change", async () => {
+  await host.addGroup('Repairs', { kind: 'partner' });
+  const pat = await host.addPerson('Pat Partner', { role: 'partner', groupIds: [cleaning.id] });
+  await renderApp(host.admin, 'Partner', { id: pat.id });
+  await press('Change access');
+  await press(/^Groups:/);
+  await press(/^Repairs/, 'checkbox');
+  await press(/^Done/);
+  await press('Save');
+  expect(await screen.findByText(/Cleaning.* and .*Repairs/)).toBeOnTheScreen();
+});

@@ -28,7 +28,8 @@ export const useMember = (id) => useOrgQuery({ kind: 'member', id, path: `/membe
 export const useChangeMember = (id) =>
   useOrgMutation({
     request: (api, changes) => api.patch(`/members/${id}`, changes),
-    onSuccess: (member, _changes, cache) => cache.update('member', (_data, key) => key.id === id && member),
+    onSuccess: (member, _changes, cache) =>
+      cache.update('member', (_data, { path }) => path === `/members/${id}` && member),
     // The member may be the admin who is making the change.
     refresh: ['member', 'group', 'membership'],
   });
