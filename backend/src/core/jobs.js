@@ -1,6 +1,8 @@
+import { setTimeout as delay, setImmediate as nextTurn } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 
 const RETRIES = { retryLimit: 12, retryDelay: 2, retryBackoff: true };
+const STOP_LIMIT_MS = 10_000;
 
 // pg-boss 10 has no heartbeat, and a short time limit would cut off long jobs. So a running job renews its start.
 const HEARTBEAT_MS = 5000;
@@ -15,13 +17,28 @@ async function install(boss, definitions) {
   }
 }
 
+/** `settled()` waits for the promises given to `track`, and for those that they lead to. */
+function createTracker() {
+  const underWay = new Set();
+  return {
+    track(work) {
+      underWay.add(work);
+      return work.finally(() => underWay.delete(work));
+    },
+    async settled() {
+      while (underWay.size) await Promise.allSettled(underWay).then(nextTurn);
+    },
+  };
+}
+
 /** Opens the queue, with `definitions` of `{ name, run(runtime, data), cron?, options? }`. */
 export async function openJobs({ pool, definitions, log }) {
   // pg-boss's own lock does not keep two first starts apart, so it is set up through a connection that holds ours.
   const installer = await pool.connect();
   let through = installer;
+  const { track, settled } = createTracker();
   const boss = new PgBoss({
-    db: { executeSql: (text, values) => through.query(text, values) },
+    db: { executeSql: (text, values) => track(through.query(text, values)) },
     archiveCompletedAfterSeconds: 3600,
     deleteAfterDays: 1,
   });
@@ -55,6 +72,14 @@ export async function openJobs({ pool, definitions, log }) {
     }
   }
 
+  let stopping;
+  async function stop() {
+    const limit = delay(STOP_LIMIT_MS, null, { ref: false });
+    await boss.stop({ close: false, timeout: STOP_LIMIT_MS });
+    // pg-boss waits neither for a job that it is just fetching, nor for the statement that ends one.
+    await Promise.race([settled(), limit]);
+  }
+
   return {
     wake,
 
@@ -68,11 +93,11 @@ export async function openJobs({ pool, definitions, log }) {
 
     async startWorkers(runtime) {
       for (const definition of definitions) {
-        const handler = ([job]) => perform(runtime, definition, job);
+        const handler = ([job]) => track(perform(runtime, definition, job));
         workers.set(definition.name, await boss.work(definition.name, handler));
       }
     },
 
-    stop: () => boss.stop({ close: false, timeout: 10_000 }),
+    stop: () => (stopping ??= stop()),
   };
 }
