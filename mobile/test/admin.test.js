@@ -125,10 +125,10 @@ test("the organization's settings reach the More tab, and the operator makes ano
 test('a list offers a retry when it fails, and says so when it is offline', async () => {
   await renderApp(org.admin, 'More');
   await setOnline(false);
-  await press('Groups');
+  await press('Audit log');
   await screen.findByText(/not saved on the device yet/);
   await setOnline(true);
-  await screen.findByText(/^Add your regions/);
+  await screen.findByText('Organization created');
 
   await org.disturb({ mode: 'fail', path: '/members' });
   await goTo('Members');
