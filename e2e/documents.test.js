@@ -3,6 +3,7 @@ import { samplePdf } from '../backend/src/demo/samplePdf.js';
 import {
   assertAccessible,
   fill,
+  keptFileCount,
   openTab,
   press,
   screenshot,
@@ -22,13 +23,6 @@ async function choosePdf(page, name, pages) {
 
 /** A page's canvas gets its text once it has been drawn. */
 const drawnPage = (page, text) => page.locator('canvas', { hasText: text }).waitFor();
-
-const keptFileCount = (page) =>
-  page.evaluate(async () => {
-    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await done(indexedDB.open('kept-files'));
-    return done(database.transaction('files').objectStore('files').count());
-  });
 
 test('an admin adds a PDF to a folder, and replaces it', async () => {
   const org = await server.addOrganization('Nordmarkt');

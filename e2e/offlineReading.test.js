@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { picture } from '#testing/pictures.js';
-import { assertAccessible, openTab, press, see, seeNo, setOnline, test, useApp } from './support/index.js';
+import {
+  assertAccessible,
+  keptFileCount,
+  openTab,
+  press,
+  see,
+  seeNo,
+  setOnline,
+  test,
+  useApp,
+} from './support/index.js';
 
 const { server, open } = await useApp();
 
@@ -30,13 +40,6 @@ async function restartOffline(page, path) {
   await setOnline(page, false);
   await page.reload();
 }
-
-const keptFileCount = (page) =>
-  page.evaluate(async () => {
-    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await done(indexedDB.open('kept-files'));
-    return done(database.transaction('files').objectStore('files').count());
-  });
 
 test('unread news can be read without network by someone who has seen only the timeline', async () => {
   const org = await server.addOrganization();

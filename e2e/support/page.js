@@ -29,6 +29,13 @@ export async function setOnline(page, isOnline) {
   await page.context().setOffline(!isOnline);
 }
 
+export const keptFileCount = (page) =>
+  page.evaluate(async () => {
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(indexedDB.open('kept-files'));
+    return done(database.transaction('files').objectStore('files').count());
+  });
+
 /** Writes e2e/screenshots/<name>.png. */
 export async function screenshot(page, name) {
   await page.evaluate(() => document.fonts.ready);
